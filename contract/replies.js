@@ -1,0 +1,106 @@
+import { z } from 'zod';
+import {
+  ACCURACY_CLASSES,
+  COMMAND_STATUSES,
+  COMMAND_TYPES,
+  MEASUREMENT_FIELDS,
+  RELAY_STATES,
+  SENSOR_FIELDS,
+} from './vocabulary.js';
+
+const time = z.iso.datetime();
+const measured = z.number().nullable();
+const fieldsOf = (names, schema) => Object.fromEntries(names.map((name) => [name, schema]));
+
+export const userSchema = z.object({ id: z.string(), email: z.string(), createdAt: time });
+
+export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
+
+export const sessionSchema = tokensSchema.extend({ user: userSchema });
+
+export const measurementSchema = z.object({
+  deviceId: z.string(),
+  at: time,
+  ...fieldsOf(MEASUREMENT_FIELDS, measured),
+});
+
+export const sensorSchema = z.object({
+  id: z.string(),
+  deviceId: z.string(),
+  accepted: z.boolean(),
+  ...fieldsOf(SENSOR_FIELDS, measured),
+  // Values arrive separately, so each has its own age.
+  reportedAt: z.object(fieldsOf(SENSOR_FIELDS, time.nullable())),
+  updatedAt: time,
+});
+
+// Error and warning codes are open strings, so that an older app still reads a newer backend.
+export const commandSchema = z.object({
+  id: z.string(),
+  deviceId: z.string(),
+  type: z.enum(COMMAND_TYPES),
+  durationMin: z.int().nullable(),
+  restoreAt: time.nullable(),
+  status: z.enum(COMMAND_STATUSES),
+  errorCode: z.string().nullable(),
+  origin: z.enum(['user', 'restore']),
+  createdAt: time,
+  sentAt: time.nullable(),
+  updatedAt: time,
+});
+
+export const commandListSchema = z.object({ commands: z.array(commandSchema) });
+
+export const deviceSchema = z.object({
+  id: z.string(),
+  ownerId: z.string(),
+  pairingCode: z.string(),
+  name: z.string(),
+  description: z.string().nullable(),
+  online: z.boolean(),
+  lastSeenAt: time.nullable(),
+  accuracyClass: z.enum(ACCURACY_CLASSES),
+  relayState: z.enum(RELAY_STATES),
+  // A reading from before this moment describes the other side of the switch.
+  relayChangedAt: time.nullable(),
+  firmware: z.string().nullable(),
+  addedAt: time,
+  latest: measurementSchema.nullable(),
+  sensor: sensorSchema.nullable(),
+  command: commandSchema.nullable(),
+  cutoff: z
+    .object({
+      restoreAt: time,
+      durationMin: z.int(),
+      state: z.enum(['running', 'restore_pending']),
+    })
+    .nullable(),
+  warnings: z.array(z.string()),
+});
+
+export const deviceListSchema = z.object({ devices: z.array(deviceSchema), serverTime: time });
+
+const slotted = z.object({ slots: z.array(time), end: time });
+const spread = z.object({ value: z.number(), min: z.number(), max: z.number() });
+
+export const historySchema = slotted.extend({
+  points: z.array(spread.extend({ start: time })),
+  overall: spread.nullable(),
+});
+
+export const consumptionSchema = slotted.extend({
+  buckets: z.array(
+    z.object({
+      deviceId: z.string(),
+      start: time,
+      period: z.enum(['hour', 'day']),
+      energyKWh: z.number(),
+    }),
+  ),
+  totalKWh: z.number(),
+  unplacedKWh: z.number(),
+});
+
+export const refusalSchema = z.object({
+  error: z.object({ code: z.string(), message: z.string(), field: z.string().optional() }),
+});

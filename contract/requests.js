@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import {
+  descriptionField,
+  durationField,
+  emailField,
+  knownPasswordField,
+  nameField,
+  newPasswordField,
+  pairingCodeField,
+  resetCodeField,
+} from './fields.js';
+import { LIMITS } from './limits.js';
+import { COMMAND_STATUSES, COMMAND_TYPES, METRIC_FIELDS, PERIODS } from './vocabulary.js';
+
+const oneOf = (choices) => z.enum(choices, `Use one of ${choices.join(', ')}`);
+
+export const signUpRequest = z.object({
+  email: emailField,
+  password: newPasswordField,
+  acceptedPrivacy: z.literal(true, 'Accept the privacy policy to continue'),
+});
+
+export const signInRequest = z.object({ email: emailField, password: knownPasswordField });
+
+export const refreshRequest = z.object({ refreshToken: z.string('Send the refresh token') });
+
+export const resetCodeRequest = z.object({ email: emailField });
+
+export const resetPasswordRequest = z.object({
+  email: emailField,
+  code: resetCodeField,
+  newPassword: newPasswordField,
+});
+
+export const changePasswordRequest = z.object({
+  currentPassword: knownPasswordField,
+  newPassword: newPasswordField,
+});
+
+export const deleteAccountRequest = z.object({ password: knownPasswordField });
+
+const deviceLabels = z.object({ name: nameField, description: descriptionField.nullish() });
+
+export const addDeviceRequest = deviceLabels.extend({ pairingCode: pairingCodeField });
+
+export const editDeviceRequest = deviceLabels.partial();
+
+export const commandRequest = z
+  .object({ type: oneOf(COMMAND_TYPES), durationMin: durationField.nullish() })
+  .refine(({ type, durationMin }) => (type === 'timed_cutoff') === Boolean(durationMin), {
+    path: ['durationMin'],
+    error: 'A timed_cutoff needs a duration, and no other command takes one',
+  });
+
+export const commandHeaders = z.object({
+  'idempotency-key': z.string().min(1).max(255, 'Use at most 255 characters').optional(),
+});
+
+const WAIT_RULE = `Use 0 to ${LIMITS.commandWaitSeconds} seconds`;
+
+export const commandWaitQuery = z.object({
+  after: oneOf(COMMAND_STATUSES).optional(),
+  wait: z.coerce
+    .number(WAIT_RULE)
+    .min(0, WAIT_RULE)
+    .max(LIMITS.commandWaitSeconds, WAIT_RULE)
+    .default(0),
+});
+
+const ZONE_RULE = 'Use an IANA time zone such as Europe/Berlin';
+
+/** Only the backend has the zone tables, so it alone checks that `tz` exists. */
+export const consumptionQuery = z.object({
+  period: oneOf(PERIODS),
+  tz: z.string(ZONE_RULE).trim().min(1, ZONE_RULE).max(64, ZONE_RULE).default('UTC'),
+});
+
+export const historyQuery = consumptionQuery.extend({ metric: oneOf(Object.keys(METRIC_FIELDS)) });
