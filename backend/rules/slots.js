@@ -1,0 +1,61 @@
+import { tzOffset } from '@date-fns/tz';
+import { DAY_MS, HOUR_MS } from '#contract';
+import { QUARTER_MS, quarterOf } from './quarters.js';
+
+const QUARTER_MINUTES = 15;
+
+/** The zone's own name for an alias or a name in any letter case, or null if there is none. */
+export function canonicalZone(name) {
+  // Newer versions of Intl also take offsets such as +05:07, which are not whole quarter-hours.
+  if (!/^[a-z]/i.test(name)) return null;
+  try {
+    return new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions().timeZone;
+  } catch {
+    return null;
+  }
+}
+
+/** What a wall clock in the zone shows at `at`, as if it were UTC. */
+const wallClock = (zone, at) =>
+  at + Math.round(tzOffset(zone, new Date(at)) / QUARTER_MINUTES) * QUARTER_MS;
+
+function hourStart(zone, at) {
+  let start = quarterOf(at);
+  while (wallClock(zone, start) % HOUR_MS !== 0) start -= QUARTER_MS;
+  return start;
+}
+
+/** The first moment of the date: some zones skip midnight or have it twice when clocks change. */
+function dayStart(zone, at) {
+  const dateAt = (moment) => Math.floor(wallClock(zone, moment) / DAY_MS);
+  const date = dateAt(at);
+  let start = at - (wallClock(zone, at) - date * DAY_MS);
+  while (dateAt(start) < date) start += QUARTER_MS;
+  while (dateAt(start - QUARTER_MS) === date) start -= QUARTER_MS;
+  return start;
+}
+
+const HOURS = { unit: 'hour', usualMs: HOUR_MS, startOf: hourStart };
+const DAYS = { unit: 'day', usualMs: DAY_MS, startOf: dayStart };
+
+const LAYOUTS = {
+  '24h': { ...HOURS, count: 24 },
+  '7d': { ...DAYS, count: 7 },
+  '30d': { ...DAYS, count: 30 },
+};
+
+/** The slots of a period that ends with the one around `now`; `edges` is one longer than them. */
+export function slotsOf(period, zone, now) {
+  const { unit, usualMs, startOf, count } = LAYOUTS[period];
+  const current = startOf(zone, now);
+  // No slot is more than one and a half times its usual length, so this lands in the next one.
+  const edges = [current, startOf(zone, current + usualMs * 1.5)];
+  while (edges.length <= count) edges.unshift(startOf(zone, edges[0] - 1));
+  return { unit, edges };
+}
+
+/** The index of the slot that holds `at`, or -1 outside the period. */
+export function slotIndex(edges, at) {
+  const next = edges.findIndex((edge) => edge > at);
+  return next > 0 ? next - 1 : -1;
+}
