@@ -80,7 +80,13 @@ export const deviceSchema = z.object({
 
 export const deviceListSchema = z.object({ devices: z.array(deviceSchema), serverTime: time });
 
-const slotted = z.object({ slots: z.array(time), end: time });
+const slotted = z.object({
+  slots: z.array(time),
+  end: time,
+  // `slots` and then `end`, as a clock in the requested zone shows them: 2026-03-29T00:00. Labels
+  // made from these always agree with the slots, whatever the phone's own zone tables say.
+  localEdges: z.array(z.iso.datetime({ local: true, precision: -1 })),
+});
 const spread = z.object({ value: z.number(), min: z.number(), max: z.number() });
 
 export const historySchema = slotted.extend({

@@ -114,13 +114,13 @@ export async function sumSlotEnergy(db, range) {
   return rows.map((row) => row && row.wh);
 }
 
-/** The breaks that ended from `fromAt` up to and including `throughAt`. */
-export function listBreaks(db, { deviceKey, fromAt, throughAt }) {
+/** The breaks that ended at `from` or later, and before `until`. */
+export function listBreaks(db, { deviceKey, from, until }) {
   return db
     .selectFrom('breaks')
     .select(['fromAt', 'toAt', 'wh'])
     .where('deviceKey', '=', deviceKey)
-    .where('toAt', '>=', fromAt)
-    .where('toAt', '<=', throughAt)
+    .where('toAt', '>=', from)
+    .where('toAt', '<', until)
     .execute();
 }

@@ -54,6 +54,9 @@ export function slotsOf(period, zone, now) {
   return { unit, edges };
 }
 
+/** The date and time that a clock in the zone shows, such as 2026-03-29T00:00. */
+export const localTime = (zone, at) => new Date(wallClock(zone, at)).toISOString().slice(0, 16);
+
 /** The index of the slot that holds `at`, or -1 outside the period. */
 export function slotIndex(edges, at) {
   const next = edges.findIndex((edge) => edge > at);

@@ -2,85 +2,79 @@ import { findHistory, listBreaks, sumSlotEnergy, summariseSlots } from '../model
 import { Refusal } from '../refusal.js';
 import { barGraph, lineGraph } from '../rules/graphs.js';
 import { openQuarter } from '../rules/history.js';
-import { canonicalZone, slotsOf } from '../rules/slots.js';
+import { canonicalZone, localTime, slotsOf } from '../rules/slots.js';
 import { toIso } from '../time.js';
 
 const toKWh = (wh) => wh / 1000;
 
 /** `describe(entry, start)` for each slot that has data. */
-const withoutGaps = (entries, starts, describe) =>
-  entries.flatMap((entry, slot) => (entry === null ? [] : [describe(entry, starts[slot])]));
+const withoutGaps = (entries, { slots }, describe) =>
+  entries.flatMap((entry, slot) => (entry === null ? [] : [describe(entry, slots[slot])]));
+
+function layOut(period, tz, now) {
+  const zone = canonicalZone(tz);
+  if (zone === null) {
+    const message = `tz: "${tz}" is not an IANA time zone such as Europe/Berlin`;
+    throw new Refusal('invalid_input', { field: 'tz', message });
+  }
+  const { unit, edges } = slotsOf(period, zone, now);
+  const timeline = {
+    slots: edges.slice(0, -1).map(toIso),
+    end: toIso(edges.at(-1)),
+    localEdges: edges.map((edge) => localTime(zone, edge)),
+  };
+  return { unit, edges, timeline };
+}
 
 export function createHistoryService({ store, clock, devices }) {
-  // Bounded: only zones that exist get in, and each in one spelling of each of its names.
-  const slotCache = new Map();
+  // Bounded: only zones that exist get in, each name in one spelling.
+  const layouts = new Map();
 
-  function currentSlots({ period, tz }) {
+  function currentLayout({ period, tz }) {
     const now = clock.now();
     const key = `${period} ${tz.toLowerCase()}`;
-    const known = slotCache.get(key);
-    if (known && known.edges.at(-2) <= now && now < known.edges.at(-1)) return known;
-
-    const zone = canonicalZone(tz);
-    if (zone === null) {
-      const message = `tz: "${tz}" is not an IANA time zone such as Europe/Berlin`;
-      throw new Refusal('invalid_input', { field: 'tz', message });
-    }
-    const { unit, edges } = slotsOf(period, zone, now);
-    const slots = { unit, edges, starts: edges.slice(0, -1).map(toIso), end: toIso(edges.at(-1)) };
-    slotCache.set(key, slots);
-    return slots;
+    const edges = layouts.get(key)?.edges;
+    const isCurrent = edges && edges.at(-2) <= now && now < edges.at(-1);
+    if (!isCurrent) layouts.set(key, layOut(period, tz, now));
+    return layouts.get(key);
   }
 
   // The open quarter-hour is read first and bounds the reads after it. Should the recorder finish
-  // it meanwhile, its new row lies beyond `until`, so nothing is counted twice or left out.
-  async function beginRead(userId, deviceId, query) {
-    const slots = currentSlots(query);
+  // it meanwhile, its new row lies beyond that bound, so nothing is counted twice or left out.
+  async function readOpenQuarter(userId, deviceId) {
     const { key: deviceKey } = await devices.requireOwned(userId, deviceId);
     const history = await findHistory(store.db, deviceKey);
-    const open = history && openQuarter(history);
-    return {
-      ...slots,
-      history,
-      open,
-      range: { deviceKey, edges: slots.edges, until: open?.start },
-    };
+    return { deviceKey, latestAt: history?.at, open: history && openQuarter(history) };
   }
 
-  async function line(userId, deviceId, query) {
-    const { edges, starts, end, open, range } = await beginRead(userId, deviceId, query);
-    if (!open) return { slots: starts, end, points: [], overall: null };
+  async function line(userId, deviceId, { metric, ...choice }) {
+    const { edges, timeline } = currentLayout(choice);
+    const { deviceKey, open } = await readOpenQuarter(userId, deviceId);
+    if (!open) return { ...timeline, points: [], overall: null };
 
-    const finished = await summariseSlots(store.db, range, query.metric);
-    const { spreads, overall } = lineGraph({ edges, metric: query.metric, finished, open });
-    const points = withoutGaps(spreads, starts, (spread, start) => ({ start, ...spread }));
-    return { slots: starts, end, points, overall };
+    const range = { deviceKey, edges, until: open.start };
+    const finished = await summariseSlots(store.db, range, metric);
+    const { spreads, overall } = lineGraph({ edges, metric, finished, open });
+    const points = withoutGaps(spreads, timeline, (spread, start) => ({ start, ...spread }));
+    return { ...timeline, points, overall };
   }
 
-  async function consumption(userId, deviceId, query) {
-    const read = await beginRead(userId, deviceId, query);
-    const { unit, edges, starts, end, history, open, range } = read;
-    if (!open) return { slots: starts, end, buckets: [], totalKWh: 0, unplacedKWh: 0 };
+  async function consumption(userId, deviceId, choice) {
+    const { unit, edges, timeline } = currentLayout(choice);
+    const { deviceKey, latestAt, open } = await readOpenQuarter(userId, deviceId);
+    if (!open) return { ...timeline, buckets: [], totalKWh: 0, unplacedKWh: 0 };
 
-    const finished = await sumSlotEnergy(store.db, range);
-    const breaks = await listBreaks(store.db, {
-      deviceKey: range.deviceKey,
-      fromAt: edges[0],
-      throughAt: Math.min(history.at, edges.at(-1) - 1),
-    });
+    const finished = await sumSlotEnergy(store.db, { deviceKey, edges, until: open.start });
+    const until = Math.min(latestAt + 1, edges.at(-1));
+    const breaks = await listBreaks(store.db, { deviceKey, from: edges[0], until });
     const { barsWh, totalWh, unplacedWh } = barGraph({ edges, finished, open, breaks });
-    return {
-      slots: starts,
-      end,
-      buckets: withoutGaps(barsWh, starts, (wh, start) => ({
-        deviceId,
-        start,
-        period: unit,
-        energyKWh: toKWh(wh),
-      })),
-      totalKWh: toKWh(totalWh),
-      unplacedKWh: toKWh(unplacedWh),
-    };
+    const buckets = withoutGaps(barsWh, timeline, (wh, start) => ({
+      deviceId,
+      start,
+      period: unit,
+      energyKWh: toKWh(wh),
+    }));
+    return { ...timeline, buckets, totalKWh: toKWh(totalWh), unplacedKWh: toKWh(unplacedWh) };
   }
 
   return { line, consumption };
