@@ -1,0 +1,26 @@
+import express from 'express';
+import { API_PREFIX } from '#contract';
+import { createApiRouter } from './middleware/api.js';
+import { refuseUnknownRoute, replyWithRefusal } from './middleware/errors.js';
+import { crossOriginAccess, securityHeaders } from './middleware/headers.js';
+import { createReply } from './middleware/reply.js';
+import { createSiteRouter } from './routes/site.js';
+import { createWebRouter } from './routes/web.js';
+
+/** `extend(app)` mounts what must come before everything else, such as the stand-in's routes. */
+export function createHttpApp({ services, clock, log, config, routes, extend }) {
+  const reply = createReply({ clock, config });
+  const app = express();
+  app.disable('x-powered-by');
+  app.set('trust proxy', config.behindProxy ? 1 : false);
+
+  extend?.(app);
+  app.use(securityHeaders(config));
+  if (config.corsOrigins?.length) app.use(crossOriginAccess(config));
+  app.use(API_PREFIX, createApiRouter({ routes, services, config, reply }), refuseUnknownRoute);
+  app.use(createSiteRouter({ routes, services, config, reply }));
+  app.use(createWebRouter(config));
+  app.use(refuseUnknownRoute);
+  app.use(replyWithRefusal({ log, reply }));
+  return app;
+}

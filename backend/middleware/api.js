@@ -1,0 +1,46 @@
+import { setMaxListeners } from 'node:events';
+import { Router } from 'express';
+import { checkParams, parseInput, readJson, refuseDeclaredOversize } from './input.js';
+import { requireSignIn } from './signIn.js';
+
+function signalUntilGone(response, stopping) {
+  if (stopping.aborted || response.closed) return AbortSignal.abort();
+  const controller = new AbortController();
+  const abort = () => controller.abort();
+  // Not AbortSignal.any: on Node 20 the long-lived signal would keep every short-lived one.
+  stopping.addEventListener('abort', abort, { signal: controller.signal });
+  response.once('close', abort);
+  return controller.signal;
+}
+
+/** Turns the route table into a router: check the size, the caller and the input, then reply. */
+export function createApiRouter({ routes, services, config, reply }) {
+  setMaxListeners(0, config.stopping);
+
+  const serve = (route) => async (request, response) => {
+    refuseDeclaredOversize(request);
+    const caller = route.access === 'public' ? {} : await requireSignIn(request, services.sessions);
+    let signal;
+    const body = await route.handle({
+      services,
+      userId: caller.userId,
+      sessionId: caller.sessionId,
+      params: checkParams(request.params),
+      body: route.body && parseInput(route.body, await readJson(request)),
+      query: route.query && parseInput(route.query, request.query),
+      headers: route.headers && parseInput(route.headers, request.headers),
+      // Getters, because the polled routes need neither.
+      get address() {
+        return request.ip;
+      },
+      get signal() {
+        return (signal ??= signalUntilGone(response, config.stopping));
+      },
+    });
+    reply(response, route.status ?? 200, body);
+  };
+
+  const router = Router();
+  for (const route of routes) router[route.method](route.path, serve(route));
+  return router;
+}

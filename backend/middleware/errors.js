@@ -1,0 +1,49 @@
+import { REFUSALS } from '#contract';
+import { Refusal } from '../refusal.js';
+import { isStorageFailure } from '../store/errors.js';
+import { discardBody } from './input.js';
+
+const STORAGE_RETRY_S = 5;
+
+function asRefusal(error) {
+  if (error instanceof Refusal) return error;
+  if (error.status === 413) return new Refusal('too_large');
+  if (error instanceof URIError) {
+    return new Refusal('invalid_input', { field: 'url', message: 'Fix the percent escapes' });
+  }
+  if (error.status >= 400 && error.status < 500) return new Refusal('invalid_input');
+  if (isStorageFailure(error)) {
+    return new Refusal('storage_unavailable', { retryAfterS: STORAGE_RETRY_S });
+  }
+  return new Refusal('internal_error');
+}
+
+function describeRefusal({ code, message, field }) {
+  const namesField = code === 'invalid_input' && field;
+  return { code, message: namesField ? `${field}: ${message}` : message, field };
+}
+
+/** The one place where an error becomes a reply. */
+export const replyWithRefusal =
+  ({ log, reply }) =>
+  (error, request, response, _next) => {
+    const refusal = asRefusal(error);
+    const { status } = REFUSALS[refusal.code];
+    if (status >= 500) {
+      // Only these: a driver's error can carry the values of its query in other properties.
+      const failure = { code: error.code, stack: error.stack };
+      log.error({ failure, method: request.method, route: request.route?.path }, refusal.message);
+    }
+    if (response.headersSent) return response.destroy();
+
+    discardBody(request);
+    // The static file server may have set this before it failed.
+    response.removeHeader('Content-Encoding');
+    if (status === 401) response.setHeader('WWW-Authenticate', 'Bearer');
+    if (refusal.retryAfterS) response.setHeader('Retry-After', refusal.retryAfterS);
+    return reply(response, status, { error: describeRefusal(refusal) });
+  };
+
+export function refuseUnknownRoute() {
+  throw new Refusal('not_found', { message: 'No such route' });
+}

@@ -1,0 +1,27 @@
+const selectUser = (db) => db.selectFrom('users').selectAll();
+
+export const insertUser = (db, user) => db.insertInto('users').values(user).execute();
+
+export const findUserById = (db, id) => selectUser(db).where('id', '=', id).executeTakeFirst();
+
+export const findUserByEmail = (db, email) =>
+  selectUser(db).where('email', '=', email).executeTakeFirst();
+
+/**
+ * Locks the user's row, and says whether it still has the password that `user` was read with.
+ * Checking a password takes long enough for a reset or a deletion to come in between.
+ */
+export async function holdUnchangedUser(trx, { id, passwordHash }) {
+  const { numUpdatedRows } = await trx
+    .updateTable('users')
+    .set({ passwordHash })
+    .where('id', '=', id)
+    .where('passwordHash', '=', passwordHash)
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+export const setPasswordHash = (db, id, passwordHash) =>
+  db.updateTable('users').set({ passwordHash }).where('id', '=', id).execute();
+
+export const deleteUser = (db, id) => db.deleteFrom('users').where('id', '=', id).execute();

@@ -1,0 +1,46 @@
+import { DAY_MS } from '#contract';
+import { SESSION_LIFE_MS } from '../services/accounts/sessions.js';
+import { operatorContact, renderPage } from './layout.js';
+
+const days = (count) => (count === 1 ? '1 day' : `${Number(count)} days`);
+
+export const privacyPage = (config) =>
+  renderPage({
+    title: 'Privacy',
+    lead: `Your data stays on this server, where its operator can read it. There is no
+      advertising, no analytics and no cookie.`,
+    sections: {
+      'What this server stores': {
+        'Your account': `Your e-mail address, a hash of your password, and when you signed up.
+          Kept until you delete the account.`,
+        'Your devices': `Their names, descriptions, firmware, relay state and latest sensor values,
+          and the commands that you sent. Kept until you remove the device.`,
+        Readings: `Voltage, current, power, power factor, frequency and energy, which can show
+          when someone is at home. Single readings are kept for ${days(config.rawReadingDays)},
+          and the quarter-hour summaries behind the graphs until you remove the device.`,
+        'Sign-ins': `A hash of each phone’s token and when it was last renewed. Kept until you sign
+          out, or for ${days(SESSION_LIFE_MS / DAY_MS)} after its last use.`,
+        'Reset codes and tries': `Hashes of reset codes, and counts of tries under hashes of your
+          e-mail address and network address. Kept for about a day at most.`,
+      },
+      'What leaves this server': {
+        Mail: config.smtpUrl
+          ? 'A reset code and your e-mail address pass through the operator’s mail server.'
+          : `Nothing. This server sends no mail: a reset message is left in a folder for the
+            operator, and erased after an hour.`,
+      },
+      'On your phone': {
+        'Tokens and last values': `The app keeps its sign-in tokens and your devices’ last known
+          values. Signing out clears both.`,
+        Camera: 'Used only to read a pairing code. No picture is kept or sent.',
+      },
+      'Deleting your data': {
+        'Remove a device': `Its history, commands and sensor values are gone from the app at once,
+          and erased in the background. Its next owner sees none of them. A timed cut-off still
+          ends on time; only that time is kept, on the cable’s record.`,
+        'Delete your account': `My Account, then Delete Account, does that for every device and
+          erases the account. Backups that the operator made earlier are theirs to erase.`,
+        Questions: operatorContact(config),
+      },
+    },
+  });

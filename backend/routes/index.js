@@ -1,0 +1,19 @@
+import { accountRoutes } from './account.js';
+import { authRoutes } from './auth.js';
+import { commandRoutes } from './commands.js';
+import { deviceRoutes } from './devices.js';
+import { historyRoutes } from './history.js';
+
+/**
+ * The whole API, from which the router and /openapi.json are both made. A row has `method`,
+ * `path`, `summary` and `handle`, and may have zod schemas for `body`, `query`, `headers` and
+ * `reply`, a `status` other than 200, and its own `refusals`. It needs a signed-in caller unless
+ * it says `access: 'public'`.
+ */
+export const routes = [
+  ...authRoutes,
+  ...accountRoutes,
+  ...deviceRoutes,
+  ...historyRoutes,
+  ...commandRoutes,
+];

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+import { deleteSessionsOf } from '../../models/sessions.js';
+import {
+  deleteUser,
+  findUserByEmail,
+  findUserById,
+  holdUnchangedUser,
+  insertUser,
+  setPasswordHash,
+} from '../../models/users.js';
+import { Refusal } from '../../refusal.js';
+import { isUniqueViolation } from '../../store/errors.js';
+import { toIso } from '../../time.js';
+import { hashPassword, isPasswordOf } from './passwords.js';
+
+const describeUser = ({ id, email, createdAt }) => ({ id, email, createdAt: toIso(createdAt) });
+
+export function createAccounts({ store, clock, limits, devices, sessions, resets }) {
+  const signedIn = async (trx, user) => ({
+    user: describeUser(user),
+    ...(await sessions.open(trx, user.id)),
+  });
+
+  async function requireUser(userId) {
+    const user = await findUserById(store.db, userId);
+    if (!user) throw new Refusal('invalid_token');
+    return user;
+  }
+
+  const checkPassword = (user, { email, password, address }, refusal) =>
+    limits.guardPassword({ email, address }, async () => {
+      if (!(await isPasswordOf(user, password))) throw new Refusal(refusal);
+    });
+
+  async function confirmedUser({ userId, password, address }) {
+    const user = await requireUser(userId);
+    await checkPassword(user, { email: user.email, password, address }, 'wrong_password');
+    return user;
+  }
+
+  const whilePasswordStands = (user, refusal, work) =>
+    store.transaction(async (trx) => {
+      if (!(await holdUnchangedUser(trx, user))) throw new Refusal(refusal);
+      return work(trx);
+    });
+
+  return {
+    async signUp({ email, password, address }) {
+      await limits.countSignUp({ address });
+      const passwordHash = await hashPassword(password);
+      const user = { id: randomUUID(), email, passwordHash, createdAt: clock.now() };
+      try {
+        return await store.transaction(async (trx) => {
+          await insertUser(trx, user);
+          return signedIn(trx, user);
+        });
+      } catch (error) {
+        throw isUniqueViolation(error) ? new Refusal('email_taken', { field: 'email' }) : error;
+      }
+    },
+
+    async signIn({ email, password, address }) {
+      const user = await findUserByEmail(store.db, email);
+      await checkPassword(user, { email, password, address }, 'wrong_credentials');
+      return whilePasswordStands(user, 'wrong_credentials', (trx) => signedIn(trx, user));
+    },
+
+    describe: async (userId) => describeUser(await requireUser(userId)),
+
+    async changePassword({ userId, sessionId, currentPassword, newPassword, address }) {
+      const user = await confirmedUser({ userId, password: currentPassword, address });
+      const passwordHash = await hashPassword(newPassword);
+      await whilePasswordStands(user, 'wrong_password', async (trx) => {
+        await setPasswordHash(trx, userId, passwordHash);
+        await deleteSessionsOf(trx, userId, { except: sessionId });
+        await resets.withdraw(trx, user.email);
+      });
+    },
+
+    async remove({ userId, password, address }) {
+      const user = await confirmedUser({ userId, password, address });
+      const announce = await whilePasswordStands(user, 'wrong_password', async (trx) => {
+        await limits.forget(trx, { userId, email: user.email });
+        await resets.withdraw(trx, user.email);
+        const announceRemovals = await devices.removeAllOf(trx, userId);
+        await deleteUser(trx, userId);
+        return announceRemovals;
+      });
+      await announce();
+    },
+  };
+}

@@ -1,0 +1,75 @@
+import { DAY_MS, LIMITS, MINUTE_MS } from '#contract';
+import { purgeExpiredStep } from '../models/expiry.js';
+import { deleteTalliesOf, deleteTally } from '../models/tallies.js';
+import { createDigest } from './accounts/digest.js';
+import { networkOf } from './accounts/network.js';
+import { createSweeper } from './accounts/sweeper.js';
+import { createTallies } from './accounts/tallies.js';
+
+const windowMs = 15 * MINUTE_MS;
+
+const PER_ACCOUNT = {
+  wrongPasswords: { max: 10, windowMs },
+  wrongPairings: { max: 10, windowMs },
+  resetMailGap: { max: 1, windowMs: LIMITS.resetCodeResendMs },
+  resetMails: { max: 5, windowMs: DAY_MS },
+};
+
+const PER_ADDRESS = {
+  wrongPasswords: { max: 50, windowMs },
+  wrongPairings: { max: 50, windowMs },
+  wrongResetCodes: { max: 50, windowMs },
+  resetRequests: { max: 30, windowMs },
+  signUps: { max: 100, windowMs },
+};
+
+/** Every limit on tries. Counts by e-mail address treat known and unknown addresses alike. */
+export function createLimits({ store, clock, config }) {
+  const { take, guard } = createTallies({ store, clock });
+  const accountSubject = createDigest(config.tokenSecret, 'limit on account');
+  const addressSubject = createDigest(config.tokenSecret, 'limit on address');
+
+  const byAccount = (rule, who) => ({ rule, subject: accountSubject(who), ...PER_ACCOUNT[rule] });
+  const byAddress = (rule, address) =>
+    config.addressLimits
+      ? [{ rule, subject: addressSubject(networkOf(address)), ...PER_ADDRESS[rule] }]
+      : [];
+  const byBoth = (rule, who, address) => [byAccount(rule, who), ...byAddress(rule, address)];
+
+  return {
+    guardPassword: ({ email, address }, attempt) =>
+      guard(
+        byBoth('wrongPasswords', email, address),
+        ['wrong_credentials', 'wrong_password'],
+        attempt,
+      ),
+
+    guardPairing: ({ userId, address }, attempt) =>
+      guard(byBoth('wrongPairings', userId, address), ['code_not_valid'], attempt),
+
+    guardResetCode: ({ address }, attempt) =>
+      guard(byAddress('wrongResetCodes', address), ['wrong_code', 'new_code_needed'], attempt),
+
+    countSignUp: ({ address }) => take(byAddress('signUps', address)),
+
+    /** A caller over its limit is refused; an account over its limit only gets no mail. */
+    async allowResetMail({ email, address }) {
+      await take(byAddress('resetRequests', address));
+      try {
+        await take([byAccount('resetMailGap', email), byAccount('resetMails', email)]);
+        return true;
+      } catch (error) {
+        if (error.code === 'rate_limited') return false;
+        throw error;
+      }
+    },
+
+    forgiveWrongPasswords: (trx, email) => deleteTally(trx, byAccount('wrongPasswords', email)),
+
+    forget: (trx, { userId, email }) => deleteTalliesOf(trx, [userId, email].map(accountSubject)),
+
+    runDue: createSweeper(clock, (now) =>
+      purgeExpiredStep(store.db, { table: 'tallies', key: 'subject', before: now }),
+    ),
+  };
+}
