@@ -1,0 +1,28 @@
+import { useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ThemeProvider } from './src/components/ThemeProvider';
+import { Toast } from './src/components/Toast';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { createLocalPush } from './src/services/push';
+import { createStore } from './src/store';
+import { startStore } from './src/store/start';
+
+export default function App({ createPush = createLocalPush }) {
+  const [store] = useState(createStore);
+  useEffect(() => startStore(store, createPush()), [store, createPush]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <Provider store={store}>
+          <ThemeProvider>
+            <RootNavigator />
+            <Toast />
+          </ThemeProvider>
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

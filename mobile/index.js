@@ -1,0 +1,5 @@
+import './src/config/zod';
+import { registerRootComponent } from 'expo';
+import App from './App';
+
+registerRootComponent(App);

@@ -1,0 +1,33 @@
+import { sessionSchema } from '@smart-cable/contract';
+import { sessionEnded, sessionStarted } from '../store/session';
+import { api } from './base';
+
+const startsSession = (url) => ({
+  query: (body) => ({ url, method: 'post', body, reply: sessionSchema }),
+  onQueryStarted: (_body, { dispatch, queryFulfilled }) =>
+    queryFulfilled.then(
+      ({ data }) => dispatch(sessionStarted(data)),
+      () => {}, // The form shows the refusal.
+    ),
+});
+
+export const { useSignInMutation, useSignUpMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    signIn: build.mutation(startsSession('/auth/sign-in')),
+    signUp: build.mutation(startsSession('/auth/sign-up')),
+  }),
+});
+
+/** Signs out at once, also with no network; the backend is told if it can be reached. */
+export const signOut =
+  () =>
+  (dispatch, getState, { exchange }) => {
+    const { tokens } = getState().session;
+    if (!tokens) return;
+    exchange({
+      url: '/auth/sign-out',
+      method: 'post',
+      body: { refreshToken: tokens.refreshToken },
+    });
+    dispatch(sessionEnded());
+  };

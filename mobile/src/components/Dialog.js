@@ -1,0 +1,73 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog as PaperDialog, Portal } from 'react-native-paper';
+import { usePalette } from '../hooks/usePalette';
+import { radius, space } from '../utils/theme';
+import { Button } from './Button';
+import { FieldError } from './FieldError';
+import { Text } from './Text';
+
+/** The app's one dialog: a question with two answers. `danger` makes the confirming one red. */
+export function Dialog(props) {
+  const { visible, title, message, error, children, danger = false, busy = false } = props;
+  const { confirmLabel, onConfirm, cancelLabel = 'Cancel', onCancel } = props;
+  const palette = usePalette();
+
+  return (
+    <Portal>
+      <PaperDialog
+        visible={visible}
+        dismissable={!busy}
+        onDismiss={onCancel}
+        style={[styles.dialog, { borderColor: palette.border }]}
+      >
+        <ScrollView
+          role="alertdialog"
+          aria-label={title}
+          style={styles.scroller}
+          contentContainerStyle={styles.content}
+        >
+          <Text variant="barTitle" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {message ? <Text color={palette.muted}>{message}</Text> : null}
+          {children}
+          <FieldError message={error} />
+          <View style={styles.answers}>
+            <Button
+              label={cancelLabel}
+              variant="tinted"
+              color={palette.muted}
+              disabled={busy}
+              style={styles.answer}
+              onPress={onCancel}
+            />
+            <Button
+              label={confirmLabel}
+              color={danger ? palette.bad : palette.accent}
+              busy={busy}
+              style={styles.answer}
+              onPress={onConfirm}
+            />
+          </View>
+        </ScrollView>
+      </PaperDialog>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    width: '88%',
+    maxWidth: 420,
+    maxHeight: '90%',
+    alignSelf: 'center',
+    marginHorizontal: 0,
+    borderRadius: radius.card,
+    borderWidth: 1,
+  },
+  // Paper gives a dialog's first child a top margin.
+  scroller: { marginTop: 0 },
+  content: { gap: space.md, padding: space.xl },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
+  answer: { flexGrow: 1, minWidth: 104 },
+});

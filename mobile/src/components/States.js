@@ -1,0 +1,51 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, space } from '../utils/theme';
+import { Button } from './Button';
+import { IconWell } from './IconWell';
+import { Text } from './Text';
+
+/** A large icon, what is the matter and, as children, what to do next. */
+export function EmptyState({ icon, color = colors.accent, title, message, children }) {
+  return (
+    <View style={styles.state}>
+      <IconWell icon={icon} color={color} side={72} />
+      <View style={styles.words}>
+        <Text variant="barTitle" style={styles.centred}>
+          {title}
+        </Text>
+        {message ? (
+          <Text color={colors.muted} style={styles.centred}>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+export function ErrorState({ title, message, onRetry, busy }) {
+  return (
+    <EmptyState icon={TriangleAlert} color={colors.caution} title={title} message={message}>
+      <Button label="Retry" variant="tinted" icon={RefreshCw} busy={busy} onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+export function LoadingState({ label }) {
+  return (
+    <View style={styles.state}>
+      <ActivityIndicator aria-label={label} size="large" color={colors.accent} />
+      <Text color={colors.muted}>{label}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: { alignItems: 'center', gap: space.lg, paddingVertical: space.xl },
+  words: { gap: space.sm, maxWidth: 340 },
+  centred: { textAlign: 'center' },
+  actions: { width: '100%', maxWidth: 280, gap: space.sm },
+});

@@ -1,0 +1,37 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+
+/**
+ * A react-hook-form checked by a zod schema, plus `submit()`, `busy` and `refusal`.
+ * `onSubmit(parsedValues)` rejects with an API error to refuse. That goes beside the field which
+ * it names, or which `fieldOfRefusal` gives for its code; any other becomes `refusal`.
+ */
+export function useSubmitForm({ schema, defaultValues, onSubmit, fieldOfRefusal = {} }) {
+  const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const { errors, isSubmitting } = form.formState;
+  // State lags a render behind, which is long enough for the second half of a double tap.
+  const submitting = useRef(false);
+
+  async function send(values) {
+    try {
+      await onSubmit(values);
+    } catch ({ code, field, message }) {
+      const name = fieldOfRefusal[code] ?? field;
+      if (name in defaultValues) form.setError(name, { message }, { shouldFocus: true });
+      else form.setError('root', { message });
+    }
+  }
+
+  async function submit() {
+    if (submitting.current) return;
+    submitting.current = true;
+    await form
+      .handleSubmit(send)()
+      .finally(() => {
+        submitting.current = false;
+      });
+  }
+
+  return { ...form, submit, busy: isSubmitting, refusal: errors.root?.message };
+}

@@ -1,0 +1,14 @@
+import { tokensSchema, userSchema } from '@smart-cable/contract';
+import { z } from 'zod';
+import { secretStorage } from './secretStorage';
+
+const KEY = 'smart-cable.session';
+const savedSchema = z.object({ backendUrl: z.string(), user: userSchema, tokens: tokensSchema });
+
+export const readSession = async () =>
+  savedSchema.nullable().parse(JSON.parse(await secretStorage.getItem(KEY)));
+
+// One item, so that the two tokens are never saved apart.
+export const writeSession = (session) => secretStorage.setItem(KEY, JSON.stringify(session));
+
+export const clearSession = () => secretStorage.removeItem(KEY);

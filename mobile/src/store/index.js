@@ -1,0 +1,33 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { api } from '../api/base';
+import { createExchange } from '../api/client';
+import { clockSlice } from './clock';
+import { connectivitySlice } from './connectivity';
+import { devicesSlice } from './devices';
+import { sessionSlice } from './session';
+import { toastSlice } from './toast';
+
+export function createStore() {
+  const extra = {};
+  const store = configureStore({
+    reducer: combineSlices(
+      api,
+      sessionSlice,
+      connectivitySlice,
+      clockSlice,
+      devicesSlice,
+      toastSlice,
+    ),
+    // The development checks walk the whole state on every tick of the clock.
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: extra },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+    // The state holds tokens, which a browser extension has no business reading.
+    devTools: false,
+  });
+  extra.exchange = createExchange(store);
+  return store;
+}

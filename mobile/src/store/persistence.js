@@ -1,0 +1,64 @@
+import { builtInBackend } from '../config/backend';
+import { readChosenBackend, writeChosenBackend } from '../services/backendChoice';
+import { clearCache, readCache, writeCache } from '../services/deviceCache';
+import { clearSession, readSession, writeSession } from '../services/savedSession';
+import { selectNowMs } from './clock';
+import { selectDevicesById, selectListed } from './devices';
+import { onChange } from './onChange';
+import { selectBackendUrl } from './session';
+import { toastShown } from './toast';
+
+// Storage that cannot be read counts as empty: the owner signs in again and nothing is lost.
+const orNull = (reading) => reading.catch(() => null);
+
+/** What the phone has kept, as the payload of `appRestored`. */
+export async function readKept() {
+  const [chosenBackend, savedSession, savedCache] = await Promise.all(
+    [readChosenBackend(), readSession(), readCache()].map(orNull),
+  );
+  const backendUrl = chosenBackend ?? builtInBackend();
+  // The iOS keychain outlives the app, and tokens go only to the backend that issued them.
+  const session = savedSession?.backendUrl === backendUrl ? savedSession : null;
+  const cache = session && savedCache?.userId === session.user.id ? savedCache : null;
+  if (!cache) await orNull(clearCache());
+  return { backendUrl, session, cache };
+}
+
+function saveSession({ session: { backendUrl, user, tokens } }) {
+  return user ? writeSession({ backendUrl, user, tokens }) : clearSession();
+}
+
+function saveDevices(state) {
+  if (!selectListed(state)) return clearCache();
+  return writeCache({
+    userId: state.session.user.id,
+    cachedAt: new Date(selectNowMs(state)).toISOString(),
+    clockOffsetMs: state.clock.offsetMs,
+    devices: state.devices.ids.map((id) => state.devices.byId[id]),
+  });
+}
+
+/** Writes each change to the phone's storage. Gives the way to stop. */
+export function keepSaving(store) {
+  let warned = false;
+  function warnOnce() {
+    if (!warned)
+      store.dispatch(toastShown('Could not save on this phone. Its storage may be full'));
+    warned = true;
+  }
+
+  // One write at a time, each of the state as it is then, so a slow write cannot undo a sign-out.
+  function saveOn(select, save) {
+    let writing = Promise.resolve();
+    return onChange(store, select, () => {
+      writing = writing.then(() => save(store.getState())).catch(warnOnce);
+    });
+  }
+
+  const stops = [
+    saveOn(selectBackendUrl, (state) => writeChosenBackend(selectBackendUrl(state))),
+    saveOn((state) => state.session.tokens, saveSession),
+    saveOn((state) => selectListed(state) && selectDevicesById(state), saveDevices),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,30 @@
+import { api } from '../api/base';
+import { onChange } from './onChange';
+import { keepSaving, readKept } from './persistence';
+import { appRestored, selectSignedIn } from './session';
+import { toastShown } from './toast';
+import { watchPhone } from './watchPhone';
+
+/** Connects the store to the phone: storage, network, foreground and push. Gives the way to stop. */
+export function startStore(store, push) {
+  const forgetReplies = () => store.dispatch(api.util.resetApiState());
+  let stopped = false;
+
+  const stops = [
+    watchPhone(store),
+    push.onMessage(({ title, body }) => store.dispatch(toastShown(`${title}: ${body}`))),
+    onChange(store, selectSignedIn, (signedIn) => (signedIn ? push.register() : forgetReplies())),
+    forgetReplies,
+  ];
+
+  readKept().then((kept) => {
+    if (stopped) return;
+    store.dispatch(appRestored(kept));
+    stops.push(keepSaving(store));
+  });
+
+  return () => {
+    stopped = true;
+    stops.forEach((stop) => stop());
+  };
+}

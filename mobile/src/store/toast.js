@@ -1,0 +1,15 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const toastSlice = createSlice({
+  name: 'toast',
+  initialState: { count: 0, message: null },
+  reducers: {
+    toastShown: (state, { payload: message }) => ({ count: state.count + 1, message }),
+    toastDismissed: (state) => ({ ...state, message: null }),
+  },
+  selectors: { selectToast: (state) => state },
+});
+
+export const { toastShown, toastDismissed } = toastSlice.actions;
+
+export const { selectToast } = toastSlice.selectors;

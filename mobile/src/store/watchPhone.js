@@ -1,0 +1,40 @@
+import NetInfo from '@react-native-community/netinfo';
+import { SECOND_MS } from '@smart-cable/contract';
+import { AppState } from 'react-native';
+import { api } from '../api/base';
+import { ticked } from './clock';
+import { foregroundChanged, networkChanged } from './connectivity';
+
+/** The only listener to NetInfo and AppState, and the only ticking clock. Gives the way to stop. */
+export function watchPhone({ dispatch, getState }) {
+  // NetInfo would probe a third party's address. Our own calls show whether the backend answers.
+  NetInfo.configure({ useNativeReachability: false, reachabilityShouldRun: () => false });
+
+  const stopNetInfo = NetInfo.addEventListener(({ isConnected }) => {
+    const hasNetwork = isConnected !== false;
+    if (hasNetwork === getState().connectivity.hasNetwork) return;
+    dispatch(networkChanged(hasNetwork));
+    dispatch(hasNetwork ? api.internalActions.onOnline() : api.internalActions.onOffline());
+  });
+
+  let ticker;
+  const tick = () => dispatch(ticked(Date.now()));
+
+  function follow(appState) {
+    // 'inactive' is iOS showing the app under a system panel, where it is still in view.
+    const foreground = appState !== 'background';
+    clearInterval(ticker);
+    if (foreground) ticker = setInterval(tick, SECOND_MS);
+    tick();
+    dispatch(foregroundChanged(foreground));
+  }
+
+  follow(AppState.currentState);
+  const appStateListener = AppState.addEventListener('change', follow);
+
+  return () => {
+    stopNetInfo();
+    appStateListener.remove();
+    clearInterval(ticker);
+  };
+}

@@ -1,0 +1,64 @@
+import { isOnline, isUnfinished, LIMITS, MINUTE_MS } from '@smart-cable/contract';
+import { formatAgo, toMs } from './time';
+
+/**
+ * 'offline' is the backend's word. 'unknown' is a device that was online when we last heard, too
+ * long ago: the phone may be the one that is out of touch.
+ */
+export function presenceOf(device, nowMs) {
+  if (!device.online) return 'offline';
+  return isOnline(toMs(device.lastSeenAt), nowMs) ? 'online' : 'unknown';
+}
+
+export function describePresence(device, nowMs) {
+  if (!device.lastSeenAt) return 'Offline, never seen';
+  const ago = formatAgo(device.lastSeenAt, nowMs);
+  return {
+    online: `Online · ${ago}`,
+    offline: `Offline, last seen ${ago}`,
+    unknown: `Last seen ${ago}`,
+  }[presenceOf(device, nowMs)];
+}
+
+/** 'live', 'old', 'none', or 'superseded' for a reading from before the relay last changed. */
+export function readingStateOf({ latest, relayChangedAt }, nowMs) {
+  if (!latest) return 'none';
+  const readAtMs = toMs(latest.at);
+  if (relayChangedAt && readAtMs < toMs(relayChangedAt)) return 'superseded';
+  return nowMs - readAtMs > LIMITS.readingFreshMs ? 'old' : 'live';
+}
+
+/** The app times a command out by itself, in case it cannot reach the backend to be told. */
+export function commandStatusOf(command, nowMs) {
+  if (!command) return null;
+  const overdue = nowMs - toMs(command.createdAt) >= LIMITS.commandTimeoutMs;
+  return isUnfinished(command) && overdue ? 'timed_out' : command.status;
+}
+
+/** A countdown that has run out says nothing of the relay, so it becomes 'restore_pending'. */
+function cutoffOf({ cutoff }, nowMs) {
+  if (!cutoff) return { cutoffState: null, cutoffLeftMs: null };
+  const leftMs = Math.min(toMs(cutoff.restoreAt) - nowMs, cutoff.durationMin * MINUTE_MS);
+  return cutoff.state === 'running' && leftMs > 0
+    ? { cutoffState: 'running', cutoffLeftMs: leftMs }
+    : { cutoffState: 'restore_pending', cutoffLeftMs: null };
+}
+
+/** All that may be said of a device at `nowMs`, as flat values that compare cheaply. */
+export function deviceStatusOf(device, { nowMs, link }) {
+  const presence = presenceOf(device, nowMs);
+  const reachable = presence === 'online' && link === 'online';
+  const reading = readingStateOf(device, nowMs);
+  const commandStatus = commandStatusOf(device.command, nowMs);
+  return {
+    link,
+    presence,
+    reachable,
+    reading,
+    live: reachable && reading === 'live',
+    accuracy: presence === 'online' ? device.accuracyClass : 'unknown',
+    commandStatus,
+    commandUnderWay: isUnfinished({ status: commandStatus }),
+    ...cutoffOf(device, nowMs),
+  };
+}
