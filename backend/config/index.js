@@ -1,0 +1,33 @@
+import { fileURLToPath } from 'node:url';
+
+/** What `startBackend` uses where its caller says nothing. */
+export const DEFAULTS = Object.freeze({
+  host: '127.0.0.1',
+  port: 8080,
+  mqttPort: 1883,
+  // `{ cert, key }` puts both of those ports behind TLS.
+  tls: null,
+  // A further listener without TLS, for plugs that have none.
+  plainMqttPort: null,
+  behindProxy: false,
+  corsOrigins: [],
+
+  dataDir: null,
+  databaseUrl: null,
+  tokenSecret: null,
+  rawReadingDays: 35,
+  webDir: fileURLToPath(new URL('../../web', import.meta.url)),
+
+  addressLimits: true,
+  messagesPerSecond: 20,
+  messageBurst: 200,
+
+  smtpUrl: null,
+  mailFrom: 'Smart Cable <no-reply@localhost>',
+  logLevel: 'info',
+});
+
+export const withDefaults = (settings) => ({
+  ...DEFAULTS,
+  ...Object.fromEntries(Object.entries(settings).filter(([, value]) => value !== undefined)),
+});

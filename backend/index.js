@@ -1,0 +1,85 @@
+import { setMaxListeners } from 'node:events';
+import { withDefaults } from './config/index.js';
+import { loadTokenSecret } from './config/tokenSecret.js';
+import { createHttpApp } from './http.js';
+import { listenForHttp, listenForMqtt } from './listeners.js';
+import { createLog } from './log.js';
+import { startBroker } from './mqtt/broker.js';
+import { routes } from './routes/index.js';
+import { createCounters } from './services/health.js';
+import { createServices } from './services/index.js';
+import { openStore } from './store/index.js';
+import { startTicker } from './ticker.js';
+import { systemClock } from './time.js';
+
+async function assemble({ config, clock, log, extendHttp }, undoOnStop) {
+  const store = await openStore({ ...config, serving: true, log });
+  undoOnStop(store.close);
+  config.tokenSecret = await loadTokenSecret(config, store);
+
+  const basics = { store, clock, log, config, counters: createCounters() };
+  const { services, timed, stop } = createServices(basics);
+  undoOnStop(stop);
+
+  const broker = await startBroker({
+    ...basics,
+    authenticate: services.cables.authenticate,
+    openLink: services.links.open,
+    whenRoom: services.recorder.whenRoom,
+  });
+  undoOnStop(broker.close);
+
+  async function open(listening) {
+    const { url, close } = await listening;
+    undoOnStop(close);
+    return url;
+  }
+  const { host, tls, mqttPort, plainMqttPort } = config;
+  const mqttUrl = await open(listenForMqtt(broker, { host, port: mqttPort, tls }));
+  const plainMqttUrl =
+    plainMqttPort === null
+      ? null
+      : await open(listenForMqtt(broker, { host, port: plainMqttPort }));
+  const app = createHttpApp({ services, clock, log, config, routes, extend: extendHttp });
+  const url = await open(listenForHttp(app, config));
+
+  const ticker = startTicker(timed, log);
+  undoOnStop(ticker.stop);
+
+  return {
+    url,
+    mqttUrl,
+    plainMqttUrl,
+    services,
+    store,
+    runDue: ticker.runDue,
+    /** Resolves once all that has arrived is decided and stored. */
+    async idle() {
+      await services.relay.idle();
+      await services.recorder.flush();
+    },
+  };
+}
+
+/** Starts the API, the broker and the store. `config/index.js` lists the settings. */
+export async function startBackend({ clock = systemClock, log, extendHttp, ...settings } = {}) {
+  const stopping = new AbortController();
+  setMaxListeners(0, stopping.signal);
+  const config = { ...withDefaults(settings), stopping: stopping.signal };
+  const undoSteps = [];
+  let stopped;
+
+  async function undoAll() {
+    stopping.abort();
+    for (const step of undoSteps.reverse()) await step();
+  }
+  const stop = () => (stopped ??= undoAll());
+
+  try {
+    const parts = { config, clock, log: log ?? createLog(config.logLevel), extendHttp };
+    return { ...(await assemble(parts, (step) => undoSteps.push(step))), stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+}

@@ -1,0 +1,40 @@
+const withState = (db) =>
+  db
+    .selectFrom('devices')
+    .innerJoin('cables', 'cables.id', 'devices.cableId')
+    .innerJoin('deviceStates', 'deviceStates.deviceKey', 'devices.key')
+    .selectAll('devices')
+    .select(['pairingCode', 'lastSeenAt', 'live']);
+
+export const listDevicesOf = (db, ownerId) =>
+  withState(db).where('ownerId', '=', ownerId).orderBy('devices.key').execute();
+
+export const findDevice = (db, id) => withState(db).where('devices.id', '=', id).executeTakeFirst();
+
+export async function insertDevice(trx, device) {
+  const { key } = await trx
+    .insertInto('devices')
+    .values(device)
+    .returning('key')
+    .executeTakeFirstOrThrow();
+  await trx.insertInto('deviceStates').values({ deviceKey: key, version: 0 }).execute();
+}
+
+export const updateDevice = (db, key, changes) =>
+  db.updateTable('devices').set(changes).where('key', '=', key).execute();
+
+/** Holds the matching devices against the recorder until the transaction ends. */
+export const lockDevices = (store, trx, column, value) =>
+  store
+    .lock(
+      trx
+        .selectFrom('devices')
+        .innerJoin('deviceStates', 'deviceStates.deviceKey', 'devices.key')
+        .select(['key', 'cableId', 'live'])
+        .where(`devices.${column}`, '=', value)
+        .orderBy('key'),
+    )
+    .execute();
+
+export const deleteDevices = (store, trx, keys) =>
+  trx.deleteFrom('devices').where(store.among('key', keys)).execute();

@@ -1,0 +1,10 @@
+/** Stores `value` unless the name has one already, and returns the one that holds. */
+export async function keepSecret(db, name, value) {
+  await db
+    .insertInto('secrets')
+    .values({ name, value })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const kept = db.selectFrom('secrets').select('value').where('name', '=', name);
+  return (await kept.executeTakeFirstOrThrow()).value;
+}

@@ -1,0 +1,23 @@
+import { SECOND_MS } from '#contract';
+
+/** A token bucket for each cable. It outlives the connection, or a flood would just reconnect. */
+export function createAllowances({ messagesPerSecond, messageBurst }) {
+  const buckets = new Map();
+
+  /** Returns a function that spends one message, and says whether there was one to spend. */
+  return function allowanceFor(cableId) {
+    if (!buckets.has(cableId)) buckets.set(cableId, { tokens: messageBurst, at: 0 });
+    const bucket = buckets.get(cableId);
+    // Enough for what firmware sends as it connects, however the last connection ended.
+    bucket.tokens = Math.max(bucket.tokens, Math.min(messagesPerSecond, messageBurst));
+
+    return function spend(now) {
+      const earned = (Math.max(now - bucket.at, 0) * messagesPerSecond) / SECOND_MS;
+      bucket.tokens = Math.min(bucket.tokens + earned, messageBurst);
+      bucket.at = now;
+      if (bucket.tokens < 1) return false;
+      bucket.tokens -= 1;
+      return true;
+    };
+  };
+}

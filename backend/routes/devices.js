@@ -1,0 +1,61 @@
+import {
+  addDeviceRequest,
+  deviceListSchema,
+  deviceSchema,
+  editDeviceRequest,
+  sensorSchema,
+} from '#contract';
+
+export const deviceRoutes = [
+  {
+    method: 'get',
+    path: '/devices',
+    summary: 'List the devices of the account',
+    reply: deviceListSchema,
+    handle: ({ services, userId }) => services.devices.list(userId),
+  },
+  {
+    method: 'post',
+    path: '/devices',
+    summary: 'Pair a cable',
+    body: addDeviceRequest,
+    status: 201,
+    reply: deviceSchema,
+    refusals: ['code_not_valid', 'already_added', 'rate_limited'],
+    handle: ({ services, userId, address, body }) =>
+      services.devices.pair({ userId, address }, body),
+  },
+  {
+    method: 'get',
+    path: '/devices/:id',
+    summary: 'Read a device',
+    reply: deviceSchema,
+    refusals: ['not_found'],
+    handle: ({ services, userId, params }) => services.devices.read(userId, params.id),
+  },
+  {
+    method: 'patch',
+    path: '/devices/:id',
+    summary: 'Change the name or description of a device',
+    body: editDeviceRequest,
+    reply: deviceSchema,
+    refusals: ['not_found'],
+    handle: ({ services, userId, params, body }) => services.devices.edit(userId, params.id, body),
+  },
+  {
+    method: 'delete',
+    path: '/devices/:id',
+    summary: 'Remove a device with its history, and free its pairing code',
+    status: 204,
+    refusals: ['not_found'],
+    handle: ({ services, userId, params }) => services.devices.remove(userId, params.id),
+  },
+  {
+    method: 'get',
+    path: '/devices/:id/sensor',
+    summary: 'Read the room sensor of a device',
+    reply: sensorSchema,
+    refusals: ['not_found'],
+    handle: ({ services, userId, params }) => services.devices.readSensor(userId, params.id),
+  },
+];

@@ -1,0 +1,45 @@
+import { acceptReading, isDoubtful } from './readings.js';
+import { mergeSensor } from './sensor.js';
+
+const LAST_SIX = 0b111111;
+const IDLE_POWER_W = 10;
+const READINGS_TO_WARN = 2;
+
+/**
+ * What is known of a device now. `doubts` has one bit for each of the last six readings, and
+ * `flowingWhileOff` counts readings in a row. `since` is the time of its first reading.
+ */
+export const emptyLive = () => ({ latest: null, since: null, doubts: 0, flowingWhileOff: 0 });
+
+/** Updates `live` in place, as this runs for every message. Returns the reading to record, if any. */
+export function applyReport(live, report, relay, at) {
+  if (report.firmware) live.firmware = report.firmware;
+  if (report.sensor) live.sensor = mergeSensor(live.sensor, report.sensor, at);
+  if (!report.reading) return null;
+
+  // A burst can share a millisecond, and a clock can step back; readings must stay in order.
+  const stamp = live.latest ? Math.max(at, live.latest.at + 1) : at;
+  const reading = acceptReading(report.reading, relay, stamp);
+  const doubtful = !reading || isDoubtful(report.reading, relay);
+  live.doubts = ((live.doubts << 1) | Number(doubtful)) & LAST_SIX;
+  if (!reading) return null;
+
+  const flowing = Math.abs(reading.activePowerW) > IDLE_POWER_W;
+  if (!flowing || relay === 'on') live.flowingWhileOff = 0;
+  else if (relay === 'off') live.flowingWhileOff += 1;
+  live.since ??= stamp;
+  live.latest = reading;
+  return reading;
+}
+
+export function accuracyOf(live, online) {
+  if (!online) return 'unknown';
+  const twoOrMoreDoubts = (live.doubts & (live.doubts - 1)) !== 0;
+  if (twoOrMoreDoubts) return 'degraded';
+  return live.latest ? 'good' : 'unknown';
+}
+
+export const hasPowerWhileOff = (live, relayState) =>
+  relayState === 'off' && live.flowingWhileOff >= READINGS_TO_WARN;
+
+export const parseLive = (text) => (text ? JSON.parse(text) : emptyLive());

@@ -1,0 +1,32 @@
+import { HOUR_MS, SENSOR_FIELDS } from '#contract';
+
+const KEPT_MS = HOUR_MS;
+
+const POSSIBLE = {
+  temperatureC: [-100, 200],
+  humidityPct: [0, 100],
+  airQualityIndex: [0, 1000],
+  co2Ppm: [0, 100_000],
+  batteryPct: [0, 100],
+};
+
+function possibleOrNull(field, value) {
+  const [min, max] = POSSIBLE[field];
+  return Number.isFinite(value) && value >= min && value <= max ? value : null;
+}
+
+/** Lays one message's values over the earlier ones. A field that it leaves out keeps its value. */
+export function mergeSensor(sensor, sent, at) {
+  const values = { ...sensor?.values };
+  for (const field of SENSOR_FIELDS) {
+    if (sent[field] !== undefined)
+      values[field] = { value: possibleOrNull(field, sent[field]), at };
+  }
+  return { values, at };
+}
+
+/** A field's `{ value, at }` if it may still be shown, else null. */
+export function currentSensorValue(sensor, field, now) {
+  const reported = sensor.values[field];
+  return reported && reported.value !== null && now - reported.at <= KEPT_MS ? reported : null;
+}

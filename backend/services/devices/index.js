@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { findCableByCode } from '../../models/cables.js';
+import { insertDevice, listDevicesOf, updateDevice } from '../../models/devices.js';
+import { Refusal } from '../../refusal.js';
+import { isUniqueViolation } from '../../store/errors.js';
+import { toIso } from '../../time.js';
+import { presentDevice } from './present.js';
+
+/** What an owner does with devices: pair, read, rename and remove. */
+export function createDevices({ store, clock, limits, ownership, relay }) {
+  async function presentAll(rows, now) {
+    const relays = await relay.describe(rows);
+    return rows.map((row) => presentDevice(row, relays.get(row.id), now));
+  }
+
+  async function read(userId, deviceId) {
+    const row = await ownership.requireOwned(userId, deviceId);
+    const [device] = await presentAll([row], clock.now());
+    return device;
+  }
+
+  async function claim(userId, request) {
+    const cable = await findCableByCode(store.db, request.pairingCode);
+    if (cable?.ownerId === userId) throw new Refusal('already_added', { field: 'pairingCode' });
+    if (!cable || cable.ownerId) throw new Refusal('code_not_valid', { field: 'pairingCode' });
+
+    const device = {
+      id: randomUUID(),
+      cableId: cable.id,
+      ownerId: userId,
+      name: request.name,
+      description: request.description || null,
+      addedAt: clock.now(),
+    };
+    try {
+      await store.transaction(async (trx) => {
+        await insertDevice(trx, device);
+        await relay.paired(trx, cable.id);
+      });
+    } catch (error) {
+      // Another claim won in between. Looking again tells whose it was.
+      if (isUniqueViolation(error)) return claim(userId, request);
+      throw error;
+    }
+    await store.bus.publish('cable', { cableId: cable.id, change: 'paired' });
+    return device.id;
+  }
+
+  return {
+    read,
+
+    async list(userId) {
+      const rows = await listDevicesOf(store.db, userId);
+      const now = clock.now();
+      return { devices: await presentAll(rows, now), serverTime: toIso(now) };
+    },
+
+    async pair({ userId, address }, request) {
+      const deviceId = await limits.guardPairing({ userId, address }, () => claim(userId, request));
+      return read(userId, deviceId);
+    },
+
+    async edit(userId, deviceId, { name, description }) {
+      const row = await ownership.requireOwned(userId, deviceId);
+      // Only what was sent, so that edits of different fields from two phones both hold.
+      const changes = { name, description: description === '' ? null : description };
+      if (name !== undefined || description !== undefined) {
+        await updateDevice(store.db, row.key, changes);
+      }
+      return read(userId, deviceId);
+    },
+
+    async remove(userId, deviceId) {
+      const { key } = await ownership.requireOwned(userId, deviceId);
+      await ownership.removeByKey(key);
+    },
+
+    async readSensor(userId, deviceId) {
+      const { sensor } = await read(userId, deviceId);
+      if (!sensor) throw new Refusal('not_found', { message: 'This device has no sensor' });
+      return sensor;
+    },
+  };
+}

@@ -1,0 +1,45 @@
+import { deleteDevices, findDevice, lockDevices } from '../../models/devices.js';
+import { createRemovalWriter } from '../../models/removedDevices.js';
+import { Refusal } from '../../refusal.js';
+import { parseLive } from '../../rules/live.js';
+
+const DEVICE_ID = /^[\da-f-]{36}$/;
+
+/** Whose device is whose, and ending that. Every other service asks here before it touches one. */
+export function createOwnership({ store }) {
+  const writeRemovals = createRemovalWriter(store);
+
+  /** Returns what to call once `trx` has committed. The bulk of the history goes in the background. */
+  async function removeWhere(trx, column, value) {
+    const rows = await lockDevices(store, trx, column, value);
+    const removals = rows.map(({ key, live }) => {
+      const { since, latest } = parseLive(live);
+      return [key, since ?? 0, latest?.at ?? -1];
+    });
+    await writeRemovals(trx, removals);
+    const keys = rows.map((row) => row.key);
+    await deleteDevices(store, trx, keys);
+
+    return async function announce() {
+      for (const { cableId } of rows) {
+        await store.bus.publish('cable', { cableId, change: 'removed' });
+      }
+    };
+  }
+
+  return {
+    /** Someone else's device is refused exactly as one that does not exist. */
+    async requireOwned(userId, deviceId) {
+      const row = DEVICE_ID.test(deviceId) ? await findDevice(store.db, deviceId) : undefined;
+      if (row?.ownerId !== userId) throw new Refusal('not_found');
+      return row;
+    },
+
+    removeAllOf: (trx, userId) => removeWhere(trx, 'ownerId', userId),
+
+    async removeByKey(deviceKey) {
+      const announce = await store.transaction((trx) => removeWhere(trx, 'key', deviceKey));
+      await announce();
+    },
+  };
+}

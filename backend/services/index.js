@@ -1,0 +1,48 @@
+import { createAccountServices } from './accounts/index.js';
+import { createCables } from './cables.js';
+import { createDevices } from './devices/index.js';
+import { createOwnership } from './devices/ownership.js';
+import { createHealth } from './health.js';
+import { createHistoryService } from './history.js';
+import { createLimits } from './limits.js';
+import { createLinks, createLinkTable } from './links/index.js';
+import { createPurge } from './purge.js';
+import { createRecorder } from './recording/index.js';
+import { createRelayService } from './relay/index.js';
+
+/** Builds every service from `{ store, clock, log, config, counters }`, each after those it needs. */
+export function createServices(basics) {
+  const limits = createLimits(basics);
+  const ownership = createOwnership(basics);
+  const recorder = createRecorder(basics);
+  const table = createLinkTable();
+  const relay = createRelayService({ ...basics, devices: ownership, connections: table });
+  const links = createLinks({ ...basics, table, recorder, relay });
+  const purge = createPurge(basics);
+  const people = createAccountServices({ ...basics, limits, devices: ownership });
+
+  return {
+    services: {
+      accounts: people.accounts,
+      sessions: people.sessions,
+      mailer: people.mailer,
+      limits,
+      cables: createCables(basics),
+      devices: createDevices({ ...basics, limits, ownership, relay }),
+      history: createHistoryService({ ...basics, devices: ownership }),
+      health: createHealth({ ...basics, recorder, links }),
+      recorder,
+      relay,
+      links,
+    },
+
+    /** The parts that have deadlines, by name. */
+    timed: { relay, links, recorder, accounts: people, limits, purge },
+
+    async stop() {
+      await relay.stop();
+      await recorder.stop();
+      await people.stop();
+    },
+  };
+}

@@ -1,0 +1,93 @@
+import { createStateWriter, loadStates, lockStateVersions } from '../../models/deviceStates.js';
+import { createHistoryWriter } from '../../models/history.js';
+import { createReadingWriter, readingRow } from '../../models/readings.js';
+import { advanceHistory } from '../../rules/history.js';
+import { applyReport, parseLive } from '../../rules/live.js';
+
+const UNKNOWN_VERSION = -1;
+
+/**
+ * Writes one batch in one transaction. Device states stay in memory between batches, and each
+ * is checked against its row's version first, so another process may write the same device.
+ */
+export function createBatchWriter({ store, counters }) {
+  const writeStates = createStateWriter(store);
+  const writeReadings = createReadingWriter(store);
+  const writeHistory = createHistoryWriter(store);
+  const states = new Map();
+
+  async function refresh(trx, versions) {
+    const stale = versions.filter((row) => states.get(row.deviceKey)?.version !== row.version);
+    if (stale.length === 0) return;
+    const keys = stale.map((row) => row.deviceKey);
+    for (const row of await loadStates(store, trx, keys)) {
+      const live = parseLive(row.live);
+      // Someone else got there first: a cable that moved on, or our own commit whose answer was lost.
+      const overtakenUpTo = states.has(row.deviceKey) ? (live.latest?.at ?? 0) : 0;
+      states.set(row.deviceKey, { ...row, live, history: JSON.parse(row.history), overtakenUpTo });
+    }
+  }
+
+  function applyArrivals(state, arrivals, written) {
+    const { deviceKey } = state;
+    const emit = (entry) => written.history.push({ deviceKey, entry });
+    for (const { report, relay, at } of arrivals) {
+      // An overtaken reading is kept raw only: the newer counter already carries its energy.
+      const overtaken = at <= state.overtakenUpTo;
+      const reading = applyReport(overtaken ? parseLive(null) : state.live, report, relay, at);
+      if (reading) {
+        written.readings.push(readingRow(deviceKey, reading));
+        if (!overtaken) state.history = advanceHistory(state.history, reading, emit);
+      } else if (report.reading) {
+        written.impossible += 1;
+      }
+    }
+  }
+
+  async function writeInside(trx, batch) {
+    const versions = await lockStateVersions(store, trx, [...batch.keys()]);
+    await refresh(trx, versions);
+
+    const written = { states: [], readings: [], history: [], impossible: 0 };
+    for (const { deviceKey } of versions) {
+      const state = states.get(deviceKey);
+      const { seenAt, arrivals } = batch.get(deviceKey);
+      applyArrivals(state, arrivals, written);
+      if (seenAt > state.lastSeenAt) state.lastSeenAt = seenAt;
+      state.version += 1;
+      written.states.push([
+        deviceKey,
+        state.version,
+        state.lastSeenAt,
+        JSON.stringify(state.live),
+        state.history === null ? null : JSON.stringify(state.history),
+      ]);
+    }
+    await writeReadings(trx, written.readings);
+    await writeHistory(trx, written.history);
+    await writeStates(trx, written.states);
+    return written;
+  }
+
+  return {
+    /** `batch` maps a device key to `{ seenAt, arrivals }`. A removed device's part is dropped. */
+    async write(batch) {
+      try {
+        const written = await store.transaction((trx) => writeInside(trx, batch));
+        counters.readingsStored += written.readings.length;
+        counters.impossibleReadings += written.impossible;
+      } catch (error) {
+        for (const deviceKey of batch.keys()) {
+          if (states.has(deviceKey)) states.get(deviceKey).version = UNKNOWN_VERSION;
+        }
+        throw error;
+      }
+    },
+
+    forgetUnseenSince(sinceMs) {
+      for (const [deviceKey, state] of states) {
+        if (state.lastSeenAt < sinceMs) states.delete(deviceKey);
+      }
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { Kysely } from 'kysely';
+import { openBus } from './bus.js';
+import { migrate } from './migrate.js';
+import { openPostgres } from './postgres.js';
+import { createRowWriter } from './rowWriter.js';
+import { openSqlite } from './sqlite.js';
+
+/**
+ * Opens PostgreSQL at `databaseUrl`, else SQLite in `dataDir`, else SQLite in memory.
+ * `serving` keeps a second backend out of a SQLite folder; short commands open it without.
+ */
+export async function openStore({ databaseUrl, dataDir, serving = false, log }) {
+  const engine = databaseUrl
+    ? openPostgres({ databaseUrl, log })
+    : openSqlite({ dataDir, serving });
+  const db = new Kysely({ dialect: engine.dialect });
+  let bus;
+
+  async function close() {
+    await bus?.close();
+    await db.destroy();
+    engine.close();
+  }
+
+  try {
+    await migrate(db, engine.schema);
+    bus = await openBus({ joinPeers: engine.joinPeers, log });
+  } catch (error) {
+    await close();
+    throw error;
+  }
+
+  return {
+    db,
+    bus,
+    transaction: (work) => db.transaction().execute(work),
+    lock: engine.lock,
+    claim: engine.claim,
+    among: engine.among,
+    rowWriter: (options) => createRowWriter(db, options),
+    close,
+  };
+}

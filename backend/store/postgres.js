@@ -1,0 +1,79 @@
+import { randomUUID } from 'node:crypto';
+import { PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { SECOND_MS } from '#contract';
+
+const NOTIFY_CHANNEL = 'smart_cable';
+const RETRY_MS = SECOND_MS / 2;
+
+// Times are bigint milliseconds, well inside what a JavaScript number holds exactly.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+/** Carries bus messages between the processes that share the database. */
+async function listenToPeers({ settings, pool, log, deliver }) {
+  const sender = randomUUID();
+  let listener;
+  let retry;
+  let closed = false;
+
+  async function connect() {
+    const client = (listener = new pg.Client(settings));
+    client.on('error', (error) => log.error({ reason: error.message }, 'Lost PostgreSQL'));
+    client.on('notification', ({ payload }) => {
+      const [from, channel, message] = JSON.parse(payload);
+      if (from !== sender) deliver(channel, message);
+    });
+    await client.connect();
+    await client.query(`listen ${NOTIFY_CHANNEL}`);
+    client.once('end', reconnectSoon);
+  }
+
+  function reconnectSoon() {
+    if (closed) return;
+    retry = setTimeout(() => connect().then(() => deliver('resync', {}), reconnectSoon), RETRY_MS);
+  }
+
+  await connect();
+  return {
+    send: (channel, message) =>
+      pool.query('select pg_notify($1, $2)', [
+        NOTIFY_CHANNEL,
+        JSON.stringify([sender, channel, message]),
+      ]),
+    async close() {
+      closed = true;
+      clearTimeout(retry);
+      await listener.end();
+    },
+  };
+}
+
+export function openPostgres({ databaseUrl, log }) {
+  const settings = {
+    connectionString: databaseUrl,
+    types,
+    keepAlive: true,
+    connectionTimeoutMillis: 5 * SECOND_MS,
+    // A frozen process must not keep its row locks from the others.
+    idle_in_transaction_session_timeout: 20 * SECOND_MS,
+  };
+  const pool = new pg.Pool(settings);
+  // A broken connection fails its own query; left unheard, the event would end the process.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+
+  return {
+    dialect: new PostgresDialect({ pool }),
+    schema: {
+      serialKey: ['serial', (column) => column.primaryKey()],
+      clustered: (table) => table,
+    },
+    lock: (query) => query.forUpdate(),
+    claim: (query) => query.forUpdate().skipLocked(),
+    among: (column, values) => sql`${sql.ref(column)} = any(${values})`,
+    joinPeers: (deliver) => listenToPeers({ settings, pool, log, deliver }),
+    close() {},
+  };
+}

@@ -1,0 +1,124 @@
+import { chmodSync, mkdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import Database from 'better-sqlite3';
+import { CompiledQuery, sql, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
+
+const STATEMENTS_KEPT = 500;
+const FULL_CHECK_UP_TO_BYTES = 256 * 1024 * 1024;
+
+export const databaseFile = (dataDir) => join(dataDir, 'smart-cable.db');
+
+// `provision` writes from another process, and a deferred transaction would fail, not wait.
+class WriteLockingDriver extends SqliteDriver {
+  async beginTransaction(connection) {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+// SQLite can roll back schema changes, so a crash never leaves half a migration.
+class AtomicMigrationAdapter extends SqliteAdapter {
+  get supportsTransactionalDdl() {
+    return true;
+  }
+}
+
+function dialectFor(database) {
+  const statements = new Map();
+  const caching = {
+    close: () => database.close(),
+    get inTransaction() {
+      return database.inTransaction;
+    },
+    prepare(text) {
+      if (!statements.has(text)) {
+        if (statements.size >= STATEMENTS_KEPT) statements.clear();
+        statements.set(text, database.prepare(text));
+      }
+      return statements.get(text);
+    },
+  };
+  return Object.assign(new SqliteDialect({ database: caching }), {
+    createDriver: () => new WriteLockingDriver({ database: caching }),
+    createAdapter: () => new AtomicMigrationAdapter(),
+  });
+}
+
+const damaged = (file, why) =>
+  new Error(`The database ${file} is damaged (${why}). It was left as it is; restore a backup.`);
+
+function checkIntegrity(database, sizeBytes) {
+  // Reading gigabytes of history would keep every cable waiting, so a large file skips that part.
+  const checks =
+    sizeBytes <= FULL_CHECK_UP_TO_BYTES
+      ? ['quick_check']
+      : database
+          .pragma('table_list')
+          .filter((table) => table.schema === 'main' && !table.wr)
+          .map((table) => `quick_check("${table.name}")`);
+  return checks.every((check) => database.pragma(check, { simple: true }) === 'ok');
+}
+
+function openFile(dataDir) {
+  const file = databaseFile(dataDir);
+  const sizeBytes = statSync(file, { throwIfNoEntry: false })?.size;
+  // SQLite would take a truncated file for a new database.
+  if (sizeBytes === 0) throw damaged(file, 'the file is empty');
+
+  const database = new Database(file);
+  try {
+    chmodSync(file, 0o600);
+    if (sizeBytes && !checkIntegrity(database, sizeBytes)) throw damaged(file, 'its check failed');
+    database.pragma('journal_mode = WAL');
+    database.pragma('synchronous = FULL');
+    // Overwrites deleted rows where that costs no extra write.
+    database.pragma('secure_delete = FAST');
+    return database;
+  } catch (error) {
+    database.close();
+    throw /^SQLITE_(CORRUPT|NOTADB)/.test(error.code) ? damaged(file, error.message) : error;
+  }
+}
+
+/** The operating system drops this lock with the process, so a crash leaves nothing stale. */
+function lockFolder(dataDir) {
+  const file = join(dataDir, 'serve.lock');
+  const lock = new Database(file, { timeout: 0 });
+  try {
+    chmodSync(file, 0o600);
+    return lock.exec('pragma journal_mode = memory; begin exclusive');
+  } catch (error) {
+    lock.close();
+    if (error.code !== 'SQLITE_BUSY') throw error;
+    throw new Error(`Another backend is already using the data folder ${dataDir}.`);
+  }
+}
+
+/** With no `dataDir` the database lives in memory. */
+export function openSqlite({ dataDir, serving }) {
+  if (dataDir) mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const lock = dataDir && serving ? lockFolder(dataDir) : null;
+  let database;
+  try {
+    database = dataDir ? openFile(dataDir) : new Database(':memory:');
+  } catch (error) {
+    lock?.close();
+    throw error;
+  }
+
+  return {
+    dialect: dialectFor(database),
+    schema: {
+      serialKey: ['integer', (column) => column.primaryKey().autoIncrement()],
+      clustered: (table) => table.modifyEnd(sql`without rowid`),
+    },
+    // One writer at a time, so a transaction already has every row to itself.
+    lock: (query) => query,
+    claim: (query) => query,
+    among: (column, values) =>
+      sql`${sql.ref(column)} in (select value from json_each(${JSON.stringify(values)}))`,
+    close() {
+      database.close();
+      lock?.close();
+    },
+  };
+}

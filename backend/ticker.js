@@ -1,0 +1,36 @@
+const TICK_MS = 250;
+
+/**
+ * Calls each part's `runDue()` a few times a second. Parts read the clock to see what is due, so
+ * a restart or a jump of the clock needs no special case. A slow part holds up only itself.
+ */
+export function startTicker(parts, log) {
+  const jobs = Object.entries(parts).map(([name, part]) => ({ name, part, running: null }));
+
+  async function attempt(job) {
+    try {
+      await job.part.runDue();
+      job.failing = false;
+    } catch (error) {
+      if (!job.failing) log.error({ err: error, part: job.name }, 'Due work failed; it is retried');
+      job.failing = true;
+    }
+  }
+
+  const run = (job) => (job.running ??= attempt(job).finally(() => (job.running = null)));
+  const finished = () => Promise.all(jobs.map((job) => job.running));
+  const timer = setInterval(() => jobs.forEach(run), TICK_MS);
+
+  return {
+    /** A run that is already under way read the clock too early to count. */
+    async runDue() {
+      await finished();
+      await Promise.all(jobs.map(run));
+    },
+
+    stop() {
+      clearInterval(timer);
+      return finished();
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export const systemClock = Object.freeze({ now: () => Date.now() });
+
+export const toIso = (ms) => (ms === null || ms === undefined ? null : new Date(ms).toISOString());
