@@ -1,0 +1,27 @@
+import { addUp, finite, firstLive, measuresAnything } from '../values.js';
+
+// With several channels any field may be an array, and one message can mix both forms.
+const summed = (value) => (Array.isArray(value) ? addUp(value) : finite(value));
+const shared = (value) => (Array.isArray(value) ? firstLive(value) : finite(value));
+
+/** Factors of several channels do not add up; the rules derive one from the summed values. */
+const single = (value) => finite(Array.isArray(value) && value.length === 1 ? value[0] : value);
+
+/** A two-way meter takes what it fed back off `Total`, so that is put back to leave the use. */
+function usedKWh({ Total, ImportActive, ExportActive }) {
+  if (ExportActive === undefined) return summed(Total);
+  if (ImportActive !== undefined) return summed(ImportActive);
+  return addUp([summed(Total), summed(ExportActive)]);
+}
+
+export function readEnergy(energy) {
+  const reading = {
+    voltageV: shared(energy.Voltage),
+    currentA: summed(energy.Current),
+    activePowerW: summed(energy.Power),
+    powerFactor: single(energy.Factor),
+    frequencyHz: shared(energy.Frequency),
+    energyKWh: usedKWh(energy),
+  };
+  return measuresAnything(reading) ? reading : null;
+}

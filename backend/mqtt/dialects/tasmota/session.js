@@ -1,0 +1,102 @@
+import { MALFORMED, isObject, orNullIfEmpty, parseObject, versionOf } from '../values.js';
+import { ADVICE } from './advice.js';
+import { readEnergy } from './energy.js';
+import { createExchange } from './exchange.js';
+import { createSensorReader } from './sensors.js';
+import { readRelay, readRelayWord, readState } from './state.js';
+
+const FOREIGN = Object.freeze({ dropped: 'foreign_topic', advice: ADVICE.topic });
+const DISCOVERY = /^(?:tasmota\/discovery|homeassistant)\//;
+const TELEMETRY = /^(?:STATE|INFO[13])$/;
+// SetOption4 moves a reply from RESULT to a topic named after its command.
+const REPLY = /^(?:RESULT|COMMAND|STATE|POWER1?|TIMEDPOWER1?)$/;
+const STATUS = /^STATUS(?:0|2|8|10|11)?$/;
+
+/** Old firmware prints a bare `nan`, which is not JSON. */
+const parseBody = (payload) =>
+  parseObject(payload) ?? parseObject(payload.replace(/([:,[]) ?-?(?:nan|inf)\b/gi, '$1null'));
+
+const withBody = (payload, read) => {
+  const body = parseBody(payload);
+  return body ? read(body) : MALFORMED;
+};
+
+function readVersion(part) {
+  const firmware = versionOf(part?.Version);
+  return firmware ? { firmware } : null;
+}
+
+export function openSession({ topic: own }) {
+  const [commands, replies, telemetry] = ['cmnd', 'stat', 'tele'].map((at) => `${at}/${own}/`);
+  const sensorTopic = `${telemetry}SENSOR`;
+  const exchange = createExchange(own);
+  const readSensor = createSensorReader();
+  let justBooted = false;
+
+  function readMeasurements(body) {
+    const reading = isObject(body.ENERGY) ? readEnergy(body.ENERGY) : null;
+    const sensor = readSensor(body);
+    if (sensor) return reading ? { reading, sensor } : { sensor };
+    return reading && { reading };
+  }
+
+  function readTelemetry(leaf, body) {
+    if (leaf === 'STATE') return readState(body);
+    if (leaf === 'INFO1') return readVersion(body.Info1 ?? body);
+    justBooted = true;
+    return { rebooted: true };
+  }
+
+  function readStatus({ Status, StatusFWR, StatusSNS, StatusSTS }) {
+    const locked = typeof Status?.PowerLock === 'string' && Status.PowerLock.endsWith('1');
+    return orNullIfEmpty({
+      ...(locked && { advice: ADVICE.powerLock }),
+      ...readVersion(StatusFWR),
+      ...(isObject(StatusSNS) && readMeasurements(StatusSNS)),
+      ...(isObject(StatusSTS) && readState(StatusSTS)),
+    });
+  }
+
+  function readReply(body, announcesBoot) {
+    if (body.Command === 'Unknown') return exchange.commandUnknown(body.Input);
+    if (body.Command === 'Error') return exchange.commandFailed();
+    const timers = body.TimedPower ?? body.TimedPower1;
+    if (timers !== undefined) return exchange.timersListed(timers);
+    // The state after a boot, and a copy of STATE, look like results but answer no order.
+    if (announcesBoot || body.Uptime !== undefined) return readState(body);
+    const report = readRelay(body);
+    if (!report) return null;
+    exchange.relayAnswered();
+    return { ...report, result: true };
+  }
+
+  function read(topic, payload) {
+    const announcesBoot = justBooted;
+    justBooted = false;
+    if (topic === sensorTopic) return withBody(payload, readMeasurements);
+
+    if (topic.startsWith(telemetry)) {
+      const leaf = topic.slice(telemetry.length);
+      return TELEMETRY.test(leaf) ? withBody(payload, (body) => readTelemetry(leaf, body)) : null;
+    }
+    if (topic.startsWith(replies)) {
+      const leaf = topic.slice(replies.length);
+      if (STATUS.test(leaf)) return withBody(payload, readStatus);
+      if (!REPLY.test(leaf)) return null;
+      if (leaf.startsWith('POWER') && !payload.startsWith('{')) {
+        return payload === '' ? null : readRelayWord(payload);
+      }
+      return withBody(payload, (body) => readReply(body, announcesBoot));
+    }
+    // Every connect brings an empty message to the plug's own command topic.
+    if (topic.startsWith(commands)) return payload === '' ? null : { advice: ADVICE.buttonTopic };
+    return DISCOVERY.test(topic) ? null : FOREIGN;
+  }
+
+  function subscription(filter) {
+    if (filter.startsWith(commands)) return 'commands';
+    return filter.startsWith(replies) || filter.startsWith(telemetry) ? 'harmless' : 'foreign';
+  }
+
+  return { subscription, write: exchange.write, read };
+}

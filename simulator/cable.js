@@ -1,0 +1,122 @@
+import { createFirmware } from './firmware.js';
+import { openLink } from './link.js';
+
+const TICK_MS = 250;
+const SETTLE_ROUNDS_MAX = 8;
+
+const BEHAVIOURS = {
+  normal: { locked: false, ignoresSwitching: false },
+  never_confirm: { locked: false, ignoresSwitching: true },
+  refuse: { locked: true, ignoresSwitching: false },
+  offline: {},
+};
+
+/** A simulated plug on a real MQTT connection. With `connect: false` it starts as `offline`. */
+export function startCable({ cable, brokerUrl, ca, connect = true, ...options }) {
+  const { clock } = options;
+  const losses = { incoming: 0, outgoing: 0 };
+  let link = null;
+  let away = !connect;
+  let stopped = false;
+  let failures = 0;
+  let retryAt = 0;
+  let received = 0;
+
+  const loses = (direction) => losses[direction] > 0 && losses[direction]-- > 0;
+
+  const firmware = createFirmware({
+    ...options,
+    kind: cable.kind,
+    topic: cable.mqtt.topic,
+    clientId: cable.mqtt.clientId,
+    publish: (...message) => loses('outgoing') || link.publish(...message),
+    subscribe: (filter) => link.subscribe(filter),
+  });
+  const { connection } = firmware;
+  const shouldConnect = () => !stopped && !away && firmware.hasNetwork;
+
+  function dial() {
+    link = openLink({
+      brokerUrl,
+      ca,
+      connection,
+      mqtt: cable.mqtt,
+      onOpen() {
+        failures = 0;
+        firmware.connected();
+      },
+      onMessage(topic, payload) {
+        received += 1;
+        if (!loses('incoming')) firmware.receive(topic, payload);
+        if (!shouldConnect()) link?.close();
+      },
+      onClose() {
+        link = null;
+        failures += 1;
+        retryAt = clock.now() + Math.min(failures * connection.retryMs, connection.retryMaxMs);
+        firmware.disconnected();
+      },
+    });
+  }
+
+  function runDue() {
+    firmware.runDue();
+    if (!shouldConnect()) link?.close();
+    else if (!link && clock.now() >= retryAt) dial();
+  }
+
+  /** Goes on until a round trip brings no new order, so that follow-up questions are answered. */
+  async function converse() {
+    for (let round = 0; round < SETTLE_ROUNDS_MAX; round += 1) {
+      if (!shouldConnect()) return link?.close();
+      if (!link) dial();
+      const current = link;
+      const before = received;
+      await current.opened;
+      if ((await current.roundTrip()) && received === before) return;
+    }
+  }
+
+  // A broker that is down or refuses the login leaves the plug retrying, which is settled too.
+  const settle = () => converse().catch(() => {});
+
+  const ready = converse();
+  ready.catch(() => {});
+  const ticker = setInterval(runDue, TICK_MS);
+
+  return {
+    firmware,
+    ready,
+    runDue,
+    settle,
+    async set({ behaviour, ...changes }) {
+      if (behaviour !== undefined && !Object.hasOwn(BEHAVIOURS, behaviour)) {
+        const known = Object.keys(BEHAVIOURS).join(', ');
+        throw new Error(`Unknown behaviour "${behaviour}". Choose from: ${known}.`);
+      }
+      if (behaviour !== undefined) away = behaviour === 'offline';
+      if (away) link?.close();
+      firmware.set({ ...BEHAVIOURS[behaviour], ...changes });
+      await settle();
+    },
+    pressButton() {
+      firmware.pressButton();
+      return settle();
+    },
+    reboot(how) {
+      link?.close();
+      firmware.reboot(how);
+      return settle();
+    },
+    /** Loses that many of the next messages in each direction; `true` counts as one. */
+    loseNext({ incoming = 0, outgoing = 0 }) {
+      losses.incoming += Number(incoming);
+      losses.outgoing += Number(outgoing);
+    },
+    async stop() {
+      stopped = true;
+      clearInterval(ticker);
+      link?.close();
+    },
+  };
+}

@@ -1,0 +1,40 @@
+/** The ways in which real plugs differ, with how a healthy and up-to-date one behaves. */
+export const DEFAULT_HABITS = Object.freeze({
+  /** Tasmota answers a switching command with its old state, and Shelly with an error. */
+  locked: false,
+  /** Stays connected and reports, but switching commands get no answer and have no effect. */
+  ignoresSwitching: false,
+  /** Tasmota 9.1, which has no TimedPower; Shelly 1.0, which measures no frequency. */
+  oldFirmware: false,
+  /** Current flows although the relay reports off. */
+  weldedRelay: false,
+  /** For this long after a switch, the meter shows the other side of it. */
+  meterLagMs: 0,
+  /** The relay after a power cut: 'saved', 'on' or 'off'. */
+  powerOnState: 'saved',
+
+  /** The plug powers its own router, so it has no network while its relay is off. */
+  feedsRouter: false,
+  routerHoldMs: 0,
+  routerBootMs: 0,
+
+  /** Tasmota as it is without our setup line: a report in 300 s, whole volts, 0 V while off. */
+  stockSettings: false,
+  telePeriodS: 10,
+
+  // Shelly's documents leave these open, so the backend must be right either way.
+  timerSurvivesSet: false,
+  timerSurvivesReboot: false,
+  lateOutputMs: 0,
+});
+
+export function changeHabits(habits, changes) {
+  for (const [name, value] of Object.entries(changes)) {
+    if (!Object.hasOwn(DEFAULT_HABITS, name)) {
+      const known = Object.keys(DEFAULT_HABITS).join(', ');
+      throw new Error(`Unknown habit "${name}". Choose from: ${known}.`);
+    }
+    if (value !== undefined) habits[name] = value;
+  }
+  return habits;
+}

@@ -1,0 +1,37 @@
+import { createCircuit, toKWh } from './loads.js';
+import { roundTo } from './numbers.js';
+
+/**
+ * Readings from `fromMs` up to but not including `toMs`. In `outages` ([{ fromMs, toMs }]) nothing
+ * is reported but the meter counts on, as when a plug loses its network.
+ */
+export function* pastReadings({
+  load,
+  fromMs,
+  toMs,
+  stepMs,
+  seed = 1,
+  outages = [],
+  counterResetAtMs = Infinity,
+  energyKWh = 0,
+}) {
+  if (!(stepMs > 0)) throw new Error('stepMs must be above 0.');
+  const circuit = createCircuit({ load, seed });
+  let counterKWh = energyKWh;
+  for (let at = fromMs; at < toMs; at += stepMs) {
+    if (at >= counterResetAtMs && at - stepMs < counterResetAtMs) counterKWh = 0;
+    const values = circuit(at);
+    if (!outages.some((outage) => at >= outage.fromMs && at < outage.toMs)) {
+      yield {
+        at,
+        voltageV: roundTo(values.voltageV, 1),
+        currentA: roundTo(values.currentA, 3),
+        activePowerW: roundTo(values.activePowerW, 1),
+        powerFactor: roundTo(values.powerFactor, 2),
+        frequencyHz: roundTo(values.frequencyHz, 2),
+        energyKWh: roundTo(counterKWh, 3),
+      };
+    }
+    counterKWh += toKWh(values.activePowerW, stepMs);
+  }
+}
