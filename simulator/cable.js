@@ -2,7 +2,9 @@ import { createFirmware } from './firmware.js';
 import { openLink } from './link.js';
 
 const TICK_MS = 250;
-const SETTLE_ROUNDS_MAX = 8;
+const SETTLE_ROUNDS_MAX = 12;
+// An acknowledgement can overtake the order that the same message gave rise to.
+const QUIET_ROUNDS = 2;
 
 const BEHAVIOURS = {
   normal: { locked: false, ignoresSwitching: false },
@@ -65,15 +67,16 @@ export function startCable({ cable, brokerUrl, ca, connect = true, ...options })
     else if (!link && clock.now() >= retryAt) dial();
   }
 
-  /** Goes on until a round trip brings no new order, so that follow-up questions are answered. */
+  /** Goes on until round trips bring no new order, so that follow-up questions are answered. */
   async function converse() {
-    for (let round = 0; round < SETTLE_ROUNDS_MAX; round += 1) {
+    let quiet = 0;
+    for (let round = 0; round < SETTLE_ROUNDS_MAX && quiet < QUIET_ROUNDS; round += 1) {
       if (!shouldConnect()) return link?.close();
       if (!link) dial();
       const current = link;
       const before = received;
       await current.opened;
-      if ((await current.roundTrip()) && received === before) return;
+      quiet = (await current.roundTrip()) && received === before ? quiet + 1 : 0;
     }
   }
 

@@ -1,9 +1,10 @@
 import { DEFAULT_HABITS, changeHabits } from './habits.js';
 import { seedFrom } from './numbers.js';
 import { createPlug } from './plug.js';
+import { createShelly } from './shelly/index.js';
 import { createTasmota } from './tasmota/index.js';
 
-const MAKERS = { tasmota: createTasmota };
+const MAKERS = { tasmota: createTasmota, shelly: createShelly };
 
 /**
  * A plug and its firmware with no socket and no timer: everything happens inside a call, by the

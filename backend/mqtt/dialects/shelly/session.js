@@ -1,0 +1,114 @@
+import { MALFORMED, finite, isObject, orNullIfEmpty, parseObject, versionOf } from '../values.js';
+import { ADVICE } from './advice.js';
+import { createRequests, listComponents, readResult } from './requests.js';
+import { createSensors } from './sensors.js';
+import { RELAY, createStatus, hasTripped, readTimer } from './status.js';
+
+const FOREIGN = Object.freeze({ dropped: 'foreign_topic', advice: ADVICE.topic });
+const SHARED_TOPICS = ['shellies/command', 'shellies/announce'];
+const REPEAT_WINDOW_S = 60;
+const COMPONENTS_MAX = 300;
+const UNAUTHORISED = 401;
+
+export function openSession({ topic: prefix }) {
+  const own = `${prefix}/`;
+  const requests = createRequests(prefix);
+  const sensors = createSensors();
+  const status = createStatus(sensors);
+  let newest = { ts: -Infinity, payload: '' };
+
+  function readComponentList({ components, offset, total }) {
+    if (!Array.isArray(components) || components.length === 0) return null;
+    components.filter(isObject).forEach(sensors.learn);
+    const next = (finite(offset) ?? 0) + components.length;
+    const more = next > 0 && next < Math.min(finite(total) ?? 0, COMPONENTS_MAX);
+    return more ? { followUp: [requests.ask(listComponents(next))] } : {};
+  }
+
+  function readSwitchResult(relay, { wanted, overtaken }) {
+    const report = status.read({ [RELAY]: relay }, { full: true });
+    if (overtaken) return report;
+    // A Shelly refuses with an error. An old state with none is not a refusal, only no result.
+    if (report.relay === wanted) report.result = true;
+    else if (hasTripped(relay)) report.refusal = 'refused_by_device';
+    return { ...report, ...readTimer(relay) };
+  }
+
+  function readReply({ id, result, error }) {
+    const request = requests.take(id);
+    if (!request) return null;
+    const { purpose, wanted, overtaken } = request;
+    if (isObject(error)) {
+      return {
+        ...(purpose === 'set' && !overtaken && { refusal: 'refused_by_device' }),
+        ...(error.code === UNAUTHORISED && { advice: ADVICE.password }),
+      };
+    }
+    if (purpose === 'set')
+      return overtaken ? null : { followUp: [requests.ask(readResult(wanted))] };
+    if (!isObject(result)) return MALFORMED;
+    if (purpose === 'result') return readSwitchResult(result, request);
+    if (purpose === 'components') return readComponentList(result);
+    if (purpose === 'version') return versionOf(result.ver) && { firmware: versionOf(result.ver) };
+    return {
+      ...status.read(result, { full: true, asked: true, metered: purpose === 'measure' }),
+      ...(!overtaken && readTimer(result[RELAY], result.sys?.unixtime)),
+    };
+  }
+
+  /** QoS 1 can bring a notification twice. A big step back in time is the clock being set. */
+  function isRepeat(ts, payload) {
+    if (!Number.isFinite(ts)) return false;
+    if (payload === newest.payload || (ts < newest.ts && ts > newest.ts - REPEAT_WINDOW_S))
+      return true;
+    newest = { ts, payload };
+    return false;
+  }
+
+  function readNotification({ method, params }, payload) {
+    const full = method === 'NotifyFullStatus';
+    if (!full && method !== 'NotifyStatus') return null;
+    if (!isObject(params)) return MALFORMED;
+    if (isRepeat(params.ts, payload)) return null;
+    const report = status.read(params, { full, metered: true });
+    return full ? { ...report, ...readTimer(params[RELAY], params.ts) } : report;
+  }
+
+  /** With status_ntf on, each component's whole status also comes on a topic of its own. */
+  const readComponent = (name) => (body) => ({
+    ...status.read({ [name]: body }, { full: true, metered: true }),
+    ...(name === RELAY && readTimer(body)),
+  });
+
+  function readerFor(leaf) {
+    if (leaf === 'events/rpc') return readNotification;
+    if (leaf === 'cloud/rpc') return readReply;
+    return leaf.startsWith('status/') ? readComponent(leaf.slice('status/'.length)) : null;
+  }
+
+  function complete({ doubtful, ...report }) {
+    const sensor = sensors.take();
+    if (sensor) report.sensor = sensor;
+    const questions = doubtful ? requests.write({ type: 'measure' }) : [];
+    if (sensors.takeUnknownSeen()) questions.push(requests.ask(listComponents(0)));
+    if (questions.length > 0) report.followUp = questions;
+    return orNullIfEmpty(report);
+  }
+
+  function read(topic, payload) {
+    if (!topic.startsWith(own)) return SHARED_TOPICS.includes(topic) ? null : FOREIGN;
+    const reader = readerFor(topic.slice(own.length));
+    if (!reader) return null;
+    const body = parseObject(payload);
+    const report = body ? reader(body, payload) : MALFORMED;
+    return report ? complete(report) : null;
+  }
+
+  function subscription(filter) {
+    if (filter === `${own}rpc` || filter === `${own}#`) return 'commands';
+    // How a Shelly takes a refusal is not known, so its shared topic is granted and stays silent.
+    return filter.startsWith(own) || SHARED_TOPICS.includes(filter) ? 'harmless' : 'foreign';
+  }
+
+  return { subscription, write: requests.write, read };
+}

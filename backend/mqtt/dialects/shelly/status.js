@@ -1,0 +1,70 @@
+import { isDuration, isObject, tidy } from '../values.js';
+import { ADVICE } from './advice.js';
+import { createMeter, isChannel } from './meter.js';
+
+export const RELAY = 'switch:0';
+
+export const hasTripped = (relay) => Array.isArray(relay?.errors) && relay.errors.length > 0;
+
+/** What a full status of the relay says about its flip-back timer. */
+export function readTimer(relay, nowS) {
+  if (typeof relay?.output !== 'boolean') return null;
+  const { timer_started_at: startedS = null, timer_duration: durationS = null } = relay;
+  if (startedS === null && durationS === null) return { timer: 'clear' };
+  // A timer that began before the clock was set has a start that means nothing.
+  const known = [startedS, durationS, nowS].every(isDuration) && startedS + durationS >= nowS - 1;
+  if (!known) return { timer: 'running' };
+  const timerRemainingS = tidy(Math.max(0, Math.min(durationS, startedS + durationS - nowS)));
+  return { timer: 'running', timerRemainingS };
+}
+
+/** Keeps the picture of one Shelly, and turns each status or update into a report. */
+export function createStatus(sensors) {
+  const meter = createMeter();
+  let output;
+  let unannounced = 0;
+
+  function readRelay(relay, { full }) {
+    if (typeof relay?.output !== 'boolean') return {};
+    const changed = output !== undefined && relay.output !== output;
+    // Some firmware announces a switch long after we have read it. By then it may be untrue.
+    if (!full && unannounced > 0) {
+      unannounced -= 1;
+      if (changed) return { doubtful: true };
+    }
+    if (changed && full) unannounced += 1;
+    if (changed) meter.switched(RELAY);
+    output = relay.output;
+    return { relay: output ? 'on' : 'off' };
+  }
+
+  /**
+   * `how.full`: the components are whole. `how.asked`: they answer a request of ours.
+   * `how.metered`: their meter values count; those read in the instant of a switch may be old.
+   */
+  function read(components, how) {
+    const before = output;
+    const report = readRelay(components[RELAY], how);
+    // Watts that are still there when we ask later are real: the relay may have welded shut.
+    const trusted = how.asked && output === before;
+    let measured = false;
+    for (const name in components) {
+      const part = components[name];
+      if (!isObject(part)) continue;
+      if (!isChannel(name)) sensors.update(name, part);
+      else if (how.metered && !report.doubtful && (trusted || !meter.lagsBehind(name, part))) {
+        measured = (how.full ? meter.replace(name, part) : meter.update(name, part)) || measured;
+      }
+    }
+    const reading = measured && meter.reading();
+    if (reading) {
+      report.reading = reading;
+      sensors.repeatWired();
+    }
+    if (isDuration(components.sys?.uptime)) report.uptimeS = components.sys.uptime;
+    if (hasTripped(components[RELAY])) report.advice = ADVICE.protection;
+    return report;
+  }
+
+  return { read };
+}
