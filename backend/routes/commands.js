@@ -1,0 +1,40 @@
+import {
+  commandHeaders,
+  commandListSchema,
+  commandRequest,
+  commandSchema,
+  commandWaitQuery,
+} from '#contract';
+
+export const commandRoutes = [
+  {
+    method: 'post',
+    path: '/devices/:id/commands',
+    summary: 'Switch the relay, or start a timed cut-off',
+    body: commandRequest,
+    headers: commandHeaders,
+    status: 202,
+    reply: commandSchema,
+    refusals: ['not_found', 'command_in_progress', 'rate_limited'],
+    handle: ({ services, userId, params, body, headers }) =>
+      services.relay.order(userId, params.id, body, headers['idempotency-key']),
+  },
+  {
+    method: 'get',
+    path: '/devices/:id/commands',
+    summary: 'The newest commands, automatic restores included',
+    reply: commandListSchema,
+    refusals: ['not_found'],
+    handle: ({ services, userId, params }) => services.relay.list(userId, params.id),
+  },
+  {
+    method: 'get',
+    path: '/commands/:id',
+    summary: 'A command, at once or as soon as its status is no longer `after`',
+    query: commandWaitQuery,
+    reply: commandSchema,
+    refusals: ['not_found'],
+    handle: ({ services, userId, params, query, signal }) =>
+      services.relay.follow(userId, params.id, query, signal),
+  },
+];
