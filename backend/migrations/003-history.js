@@ -1,5 +1,3 @@
-import { sql } from 'kysely';
-
 const METRICS = ['power', 'voltage', 'current', 'powerFactor', 'frequency'];
 const PARTS = { Ms: 'integer', Area: 'bigint', Min: 'integer', Max: 'integer' };
 
@@ -7,14 +5,14 @@ const required = (column) => column.notNull();
 
 // Neither table refers to `devices`: a removed device's rows are purged in the background.
 export async function up(db, engine) {
-  const byDeviceAndTime = (name, time) => {
-    const table = db.schema
-      .createTable(name)
-      .addColumn('deviceKey', 'integer', required)
-      .addColumn(time, 'bigint', required)
-      .addPrimaryKeyConstraint(`${name}Pk`, ['deviceKey', time]);
-    return engine.name === 'sqlite' ? table.modifyEnd(sql`without rowid`) : table;
-  };
+  const byDeviceAndTime = (name, time) =>
+    engine.clustered(
+      db.schema
+        .createTable(name)
+        .addColumn('deviceKey', 'integer', required)
+        .addColumn(time, 'bigint', required)
+        .addPrimaryKeyConstraint(`${name}Key`, ['deviceKey', time]),
+    );
 
   let quarters = byDeviceAndTime('quarters', 'start').addColumn('wh', 'integer');
   for (const metric of METRICS) {

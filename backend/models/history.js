@@ -31,8 +31,8 @@ export function createHistoryWriter(store) {
       entry.toAt,
       entry.wh,
     ]);
-    if (quarters.length > 0) await insertQuarters(trx, quarters);
-    if (breaks.length > 0) await insertBreaks(trx, breaks);
+    await insertQuarters(trx, quarters);
+    await insertBreaks(trx, breaks);
 
     // Last, because the quarter-hour to amend may be in this same batch.
     for (const { deviceKey, entry } of ofKind('amendment')) {
@@ -79,39 +79,41 @@ export async function findHistory(db, deviceKey) {
   return JSON.parse(state?.history ?? null);
 }
 
-// PostgreSQL adds up bigints as `numeric`, which its driver hands over as text.
-const total = (column) => sql`cast(sum(${sql.ref(column)}) as double precision)`;
-
-/** One row or null for each slot, from the quarter-hours before `until` that have `column`. */
-async function aggregateSlots(db, { deviceKey, edges, until }, column, aggregates) {
+/**
+ * One row of `aggregates` for each slot, over its quarter-hours before `until`. Each slot is its own
+ * range of the primary key: unlike a join and a group by, that needs no sort, and leaves a planner
+ * no way to read more than the period.
+ */
+async function aggregateSlots(db, { deviceKey, edges, until }, aggregates) {
   const bounds = edges.map((edge) => Math.min(edge, until));
-  const slots = bounds.slice(1).map((end, slot) => `(${slot}, ${bounds[slot]}, ${end})`);
-  const { rows } = await sql`
-    with "slots" ("slot", "from", "to") as (values ${sql.raw(slots.join())})
-    select "slot", ${aggregates}
-    from "slots" cross join "quarters"
-    where "deviceKey" = ${deviceKey} and "start" >= "from" and "start" < "to"
-      and ${sql.ref(column)} is not null
-    group by "slot"`.execute(db);
-
-  const bySlot = slots.map(() => null);
-  for (const row of rows) bySlot[row.slot] = row;
-  return bySlot;
+  const columns = sql.raw(aggregates);
+  const slots = bounds.slice(1).map(
+    (end, slot) => sql`select ${sql.lit(slot)} as "slot", ${columns} from "quarters"
+      where "deviceKey" = ${deviceKey} and "start" >= ${bounds[slot]} and "start" < ${end}`,
+  );
+  const { rows } = await sql.join(slots, sql` union all `).execute(db);
+  return rows.sort((one, other) => one.slot - other.slot);
 }
 
-/** For each slot, the summary of one metric over its finished quarter-hours. */
-export function summariseSlots(db, range, metric) {
-  const [ms, area, min, max] = TALLY_PARTS.map((part) => `${metric}${part}`);
-  const aggregates = sql`${total(ms)} as "ms", ${total(area)} as "area",
-    min(${sql.ref(min)}) as "min", max(${sql.ref(max)}) as "max",
-    ${total(min)} as "minSum", count(*) as "quarters"`;
-  return aggregateSlots(db, range, ms, aggregates);
+const SUMMARY_AGGREGATES = new Map(
+  METRICS.map((metric) => [
+    metric,
+    `sum("${metric}Ms") as "ms", sum("${metric}Area") as "area",
+      min("${metric}Min") as "min", max("${metric}Max") as "max",
+      sum("${metric}Min") as "minSum", count("${metric}Min") as "quarters"`,
+  ]),
+);
+
+/** For each slot, the summary of one metric over its finished quarter-hours, or null. */
+export async function summariseSlots(db, range, metric) {
+  const rows = await aggregateSlots(db, range, SUMMARY_AGGREGATES.get(metric));
+  return rows.map((row) => (row.quarters > 0 ? row : null));
 }
 
-/** For each slot, the Wh of its finished quarter-hours. */
+/** For each slot, the Wh of its finished quarter-hours, or null. */
 export async function sumSlotEnergy(db, range) {
-  const rows = await aggregateSlots(db, range, 'wh', sql`${total('wh')} as "wh"`);
-  return rows.map((row) => row && row.wh);
+  const rows = await aggregateSlots(db, range, 'sum("wh") as "wh"');
+  return rows.map((row) => row.wh);
 }
 
 /** The breaks that ended at `from` or later, and before `until`. */

@@ -14,7 +14,7 @@ const withoutGaps = (entries, { slots }, describe) =>
 function layOut(period, tz, now) {
   const zone = canonicalZone(tz);
   if (zone === null) {
-    const message = `tz: "${tz}" is not an IANA time zone such as Europe/Berlin`;
+    const message = `"${tz}" is not an IANA time zone such as Europe/Berlin`;
     throw new Refusal('invalid_input', { field: 'tz', message });
   }
   const { unit, edges } = slotsOf(period, zone, now);

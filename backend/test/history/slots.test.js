@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { DAY_MS, HOUR_MS } from '#contract';
 import { QUARTER_MS } from '../../rules/quarters.js';
 import { canonicalZone, slotsOf } from '../../rules/slots.js';
