@@ -1,0 +1,57 @@
+import { MESSAGES } from '@smart-cable/contract';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet, View } from 'react-native';
+import { NO_CONNECTION } from '../../api/errors';
+import { PERIOD_NAMES } from '../../utils/graph';
+import { QUANTITIES } from '../../utils/quantities';
+import { colors } from '../../utils/theme';
+import { EmptyState, ErrorState, LoadingState } from '../States';
+
+// About the height of a drawn graph, so that the panel does not jump when one arrives.
+const PLACEHOLDER_HEIGHT = 330;
+
+function stateFor({ graph, error, link, busy, onRetry }) {
+  if (link === 'no_internet') {
+    return (
+      <EmptyState
+        icon={WifiOff}
+        color={colors.caution}
+        title="No internet"
+        message="This graph will load as soon as you are back online."
+      />
+    );
+  }
+  // Also over an empty graph from earlier: a failure says nothing about what was recorded.
+  if (error) {
+    const silent = error.code === NO_CONNECTION.code;
+    return (
+      <ErrorState
+        title="The graph could not be loaded"
+        message={silent ? 'The server is not answering.' : error.message}
+        {...{ busy, onRetry }}
+      />
+    );
+  }
+  if (!graph) return <LoadingState label="Loading the graph" />;
+
+  const { label, color } = QUANTITIES[graph.field];
+  const missing = `The device reported no ${label.toLowerCase()} in the ${PERIOD_NAMES[graph.period].long}.`;
+  return (
+    <EmptyState
+      icon={ChartLine}
+      color={color}
+      title={MESSAGES.noRecordedData}
+      message={`${missing} New readings appear here by themselves.`}
+    />
+  );
+}
+
+/** What the panel shows with nothing to draw: offline, an error, loading, or nothing recorded. */
+export function GraphPlaceholder(props) {
+  return <View style={styles.placeholder}>{stateFor(props)}</View>;
+}
+
+const styles = StyleSheet.create({
+  placeholder: { minHeight: PLACEHOLDER_HEIGHT, justifyContent: 'center' },
+});

@@ -1,0 +1,24 @@
+import { StyleSheet } from 'react-native';
+import { colors, size, space } from '../../utils/theme';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+
+/** A quiet button at the right edge of the graph's panel. */
+export function PanelAction({ label, icon: Icon, onPress }) {
+  return (
+    <Touchable label={label} onPress={onPress} style={styles.action}>
+      <Icon size={16} color={colors.accent} />
+      <Text color={colors.accent}>{label}</Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.md,
+  },
+});

@@ -1,0 +1,91 @@
+import { StyleSheet, View } from 'react-native';
+import { BarChart, LineChart } from 'react-native-gifted-charts';
+import { hasData } from '../../utils/graph';
+import { QUANTITIES } from '../../utils/quantities';
+import { edge } from '../../utils/theme';
+
+// The library is given heights from 0 to 100, because its own axis cannot start above or below 0.
+const FULL_HEIGHT = 100;
+// It leaves this much free above its highest value.
+const LIBRARY_HEADROOM = 10;
+
+const DOTTED_SLOT_WIDTH = 24;
+const BAR_SHARE = 0.68;
+const WIDEST_BAR = 44;
+const ZERO_BAR_HEIGHT = 2;
+
+const bareChart = ({ width, height }) => ({
+  width,
+  height,
+  maxValue: FULL_HEIGHT,
+  hideAxesAndRules: true,
+  yAxisLabelWidth: 0,
+  yAxisThickness: 0,
+  xAxisThickness: 0,
+  endSpacing: 0,
+  disableScroll: true,
+});
+
+export function Line({ graph: { field, slots }, layout }) {
+  const { color } = QUANTITIES[field];
+  const { slotWidth, share } = layout;
+  const joined = (index) => [slots[index - 1], slots[index + 1]].some((one) => one && hasData(one));
+
+  // A point with no neighbour has no line, so it needs a dot to be seen at all.
+  const data = slots.map((slot, index) => ({
+    value: hasData(slot) ? share(slot.value) * FULL_HEIGHT : undefined,
+    hideDataPoint: joined(index) && slotWidth < DOTTED_SLOT_WIDTH,
+  }));
+
+  return (
+    <View style={styles.series}>
+      <LineChart
+        {...bareChart(layout)}
+        data={data}
+        spacing={slotWidth}
+        initialSpacing={slotWidth / 2}
+        interpolateMissingValues={false}
+        extrapolateMissingValues={false}
+        color={color}
+        thickness={3}
+        strokeLinecap="round"
+        dataPointsColor={color}
+        dataPointsRadius={3.5}
+      />
+    </View>
+  );
+}
+
+export function Bars({ graph: { field, slots }, layout }) {
+  const { color } = QUANTITIES[field];
+  const { slotWidth, share } = layout;
+  const barWidth = Math.min(WIDEST_BAR, slotWidth * BAR_SHARE);
+  const corner = Math.min(4, barWidth / 3);
+
+  const data = slots.map((slot) => {
+    if (!hasData(slot)) return { value: 0, frontColor: 'transparent' };
+    const value = share(slot.value) * FULL_HEIGHT;
+    if (!slot.unfinished) return { value, frontColor: color };
+    return { value, frontColor: edge(color), barBorderWidth: 1, barBorderColor: color };
+  });
+
+  return (
+    <View style={styles.series}>
+      <BarChart
+        {...bareChart(layout)}
+        data={data}
+        barWidth={barWidth}
+        spacing={slotWidth - barWidth}
+        initialSpacing={(slotWidth - barWidth) / 2}
+        barBorderTopLeftRadius={corner}
+        barBorderTopRightRadius={corner}
+        minHeight={ZERO_BAR_HEIGHT}
+        disablePress
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  series: { position: 'absolute', top: -LIBRARY_HEADROOM, left: 0, right: 0 },
+});
