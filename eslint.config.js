@@ -39,6 +39,8 @@ export default defineConfig([
       'import/no-unresolved': ['error', { ignore: ['^#contract$'] }],
       'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
       'prefer-const': 'error',
+      // fast-check and others are meant to be used through their default export.
+      'import/no-named-as-default-member': 'off',
     },
   },
   { ignores: ['mobile/src/**'], languageOptions: { globals: globals.node } },

@@ -1,10 +1,10 @@
-import mqtt from 'mqtt';
+import { connectAsync } from 'mqtt';
 
 /** A plain MQTT client with a cable's login, for tests that play the hardware themselves. */
 export async function connectAs(brokerUrl, cable, options = {}) {
   const { username, password, clientId } = cable.mqtt;
   const settings = { username, password, clientId, reconnectPeriod: 0, ...options };
-  const client = await mqtt.connectAsync(brokerUrl, settings, false);
+  const client = await connectAsync(brokerUrl, settings, false);
   // The backend resets connections on purpose.
   client.on('error', () => {});
   client.received = [];
