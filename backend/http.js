@@ -3,6 +3,7 @@ import { API_PREFIX } from '#contract';
 import { createApiRouter } from './middleware/api.js';
 import { refuseUnknownRoute, replyWithRefusal } from './middleware/errors.js';
 import { crossOriginAccess, securityHeaders } from './middleware/headers.js';
+import { refuseBrokenUrl } from './middleware/input.js';
 import { createReply } from './middleware/reply.js';
 import { createSiteRouter } from './routes/site.js';
 import { createWebRouter } from './routes/web.js';
@@ -17,6 +18,7 @@ export function createHttpApp({ services, clock, log, config, routes, extend }) 
   extend?.(app);
   app.use(securityHeaders(config));
   if (config.corsOrigins?.length) app.use(crossOriginAccess(config));
+  app.use(refuseBrokenUrl);
   app.use(API_PREFIX, createApiRouter({ routes, services, config, reply }), refuseUnknownRoute);
   app.use(createSiteRouter({ routes, services, config, reply }));
   app.use(createWebRouter(config));

@@ -1,4 +1,3 @@
-import { setMaxListeners } from 'node:events';
 import { Router } from 'express';
 import { checkParams, parseInput, readJson, refuseDeclaredOversize } from './input.js';
 import { requireSignIn } from './signIn.js';
@@ -15,8 +14,6 @@ function signalUntilGone(response, stopping) {
 
 /** Turns the route table into a router: check the size, the caller and the input, then reply. */
 export function createApiRouter({ routes, services, config, reply }) {
-  setMaxListeners(0, config.stopping);
-
   const serve = (route) => async (request, response) => {
     refuseDeclaredOversize(request);
     const caller = route.access === 'public' ? {} : await requireSignIn(request, services.sessions);

@@ -1,4 +1,3 @@
-import { REFUSALS } from '#contract';
 import { Refusal } from '../refusal.js';
 import { isStorageFailure } from '../store/errors.js';
 import { discardBody } from './input.js';
@@ -8,9 +7,6 @@ const STORAGE_RETRY_S = 5;
 function asRefusal(error) {
   if (error instanceof Refusal) return error;
   if (error.status === 413) return new Refusal('too_large');
-  if (error instanceof URIError) {
-    return new Refusal('invalid_input', { field: 'url', message: 'Fix the percent escapes' });
-  }
   if (error.status >= 400 && error.status < 500) return new Refusal('invalid_input');
   if (isStorageFailure(error)) {
     return new Refusal('storage_unavailable', { retryAfterS: STORAGE_RETRY_S });
@@ -28,11 +24,12 @@ export const replyWithRefusal =
   ({ log, reply }) =>
   (error, request, response, _next) => {
     const refusal = asRefusal(error);
-    const { status } = REFUSALS[refusal.code];
+    const { status } = refusal;
     if (status >= 500) {
-      // Only these: a driver's error can carry the values of its query in other properties.
-      const failure = { code: error.code, stack: error.stack };
-      log.error({ failure, method: request.method, route: request.route?.path }, refusal.message);
+      log.error(
+        { err: error, method: request.method, route: request.route?.path },
+        refusal.message,
+      );
     }
     if (response.headersSent) return response.destroy();
 

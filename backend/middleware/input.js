@@ -14,6 +14,15 @@ export function parseInput(schema, value) {
   throw invalid(path.join('.') || 'body', message);
 }
 
+export function refuseBrokenUrl(request, _response, next) {
+  try {
+    decodeURIComponent(request.path);
+  } catch {
+    throw invalid('url', 'Fix the percent escapes');
+  }
+  next();
+}
+
 export function checkParams(params) {
   // No id holds a NUL, and PostgreSQL would fail on one rather than find nothing.
   if (Object.values(params).some((id) => id.includes('\0'))) throw new Refusal('not_found');

@@ -79,7 +79,7 @@ export function createAccounts({ store, clock, limits, devices, sessions, resets
 
     async remove({ userId, password, address }) {
       const user = await confirmedUser({ userId, password, address });
-      const announce = await whilePasswordStands(user, 'wrong_password', async (trx) => {
+      const announce = await whilePasswordStands(user, 'invalid_token', async (trx) => {
         await limits.forget(trx, { userId, email: user.email });
         await resets.withdraw(trx, user.email);
         const announceRemovals = await devices.removeAllOf(trx, userId);

@@ -36,6 +36,7 @@ export function createMailer({ clock, log, config }) {
 
   async function deliver(mail) {
     try {
+      if (!post && !config.onMail) throw new Error('Set an SMTP server or a data folder');
       config.onMail?.(mail);
       await post?.deliver(mail);
     } catch (error) {
