@@ -22,14 +22,11 @@ export function createLinks({ table: { links }, store, recorder, relay, clock, l
   const holder = randomUUID();
   let secretsCheckedAt = clock.now();
 
-  const inBackground = (work) =>
-    Promise.resolve(work).catch((error) => log.error({ err: error }, 'A cable event failed'));
-
   function drop(link) {
     const cableId = link.cable.id;
     if (links.get(cableId) !== link) return;
     links.delete(cableId);
-    if (link.isReady()) inBackground(relay.disconnected(cableId));
+    relay.disconnected(cableId);
   }
 
   function bringUpToDate(cables) {
@@ -65,14 +62,16 @@ export function createLinks({ table: { links }, store, recorder, relay, clock, l
       const openedAt = clock.now();
       function onReady() {
         if (links.get(cableId) !== link) return;
-        inBackground(relay.connected(cableId));
+        relay.connected(cableId);
         store.bus.publish('cable', { cableId, change: 'connected', holder, at: openedAt });
       }
       const link = createLink({ cable, wire, recorder, relay, clock, log, counters, onReady });
       if (links.has(cableId)) drop(links.get(cableId));
       links.set(cableId, Object.assign(link, { openedAt, close: () => drop(link) }));
       // A pairing may have come between the login and now.
-      if (!cable.deviceKey) inBackground(reload([cableId]));
+      if (!cable.deviceKey) {
+        reload([cableId]).catch((error) => log.error({ err: error }, 'A pairing check failed'));
+      }
       return link;
     },
 

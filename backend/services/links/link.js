@@ -86,9 +86,7 @@ export function createLink({ cable, wire, recorder, relay, clock, log, counters,
 
       const decided = concernsRelay(report) ? relay.report(cable.id, report) : undefined;
       const recorded = record(report, now, acknowledged);
-      if (acknowledged) return Promise.all([decided, recorded]);
-      decided?.catch((error) => log.error({ err: error }, 'A relay report was not stored'));
-      return undefined;
+      return acknowledged ? Promise.all([decided, recorded]) : undefined;
     },
 
     /** Follows a pairing or a removal. Returns whether the cable has a new device. */
