@@ -16,7 +16,7 @@ export function finish(turn, status, errorCode = null) {
 }
 
 /** `handoverMs` is how long another process gets to take the command to its cable. */
-export function begin(turn, { type, durationMin = null, origin, handoverMs = 0 }) {
+export function begin(turn, { type, durationMin = null, origin, handoverMs = 0, replaces }) {
   const { state, now } = turn;
   state.commandCount += 1;
   record(turn, {
@@ -30,6 +30,7 @@ export function begin(turn, { type, durationMin = null, origin, handoverMs = 0 }
     createdAt: now,
     sentAt: null,
     offeredUntil: now + handoverMs,
+    replaces,
   });
 }
 
@@ -41,7 +42,7 @@ export function request(turn, wish) {
     return;
   }
   if (command) finish(turn, 'timed_out');
-  begin(turn, { ...wish, origin: 'user' });
+  begin(turn, { ...wish, origin: 'user', replaces: command?.number });
 }
 
 const ORDERS = {

@@ -22,6 +22,8 @@ function hearRelay({ state, contact, now }, relay) {
   if (relay === state.relay) return;
   if (state.relay !== 'unknown') state.relayChangedAt = now;
   state.relay = relay;
+  // On a Shelly, whatever switches the relay on may also end the timer.
+  if (relay === 'on') contact.timer = null;
 }
 
 function hear(turn, { report, beforeOrders }) {
@@ -49,19 +51,22 @@ function passTime(turn) {
   if (!timerInPlay(state, now)) state.timerUntil = null;
 }
 
-/** An order that got no answer may sit in a stalled socket, and must never arrive later. */
-const holdsOverdueOrder = ({ state, contact: { awaiting, armingSince }, now }) =>
-  (awaiting !== null && awaiting !== state.command?.number) ||
-  (armingSince !== null && now - armingSince >= LIMITS.commandTimeoutMs && !state.command);
+/**
+ * An order that got no answer may sit in a stalled socket, and must never arrive later. A restore
+ * that the owner took over is the exception: the owner's command follows it down the same socket.
+ */
+function holdsOverdueOrder({ state: { command }, contact: { awaiting, armingSince }, now }) {
+  if (armingSince !== null && now - armingSince >= LIMITS.commandTimeoutMs) return true;
+  return awaiting !== null && awaiting !== command?.number && awaiting !== command?.replaces;
+}
 
 function pursue(turn) {
   const { state, contact } = turn;
-  if (holdsOverdueOrder(turn)) turn.reset = true;
-  else if (contact.armingSince !== null) ask(turn, 'askTimer');
+  if (contact.armingSince !== null) ask(turn, 'askTimer');
   else if (state.command) seekProof(turn);
   else if (state.cutoff) honourCutoff(turn);
-  else if (state.timerUntil !== null && !state.doubt) keepClearing(turn);
-  else if (contact.missed) ask(turn, 'askRelay');
+  else if (state.doubt || contact.missed) ask(turn, 'askRelay');
+  else if (state.timerUntil !== null) keepClearing(turn);
 }
 
 /**
@@ -91,10 +96,7 @@ export function decide({ state, contact, reachable }, event, now) {
     refusal: null,
   };
   passTime(turn);
-  // Checked before the event too, so that a new command never follows one that timed out.
-  if (reachable && state.command && !turn.state.command && holdsOverdueOrder(turn)) {
-    Object.assign(turn, { reset: true, reachable: false });
-  }
+  if (reachable && holdsOverdueOrder(turn)) Object.assign(turn, { reset: true, reachable: false });
   EVENTS[event.type](turn, event);
   offer(turn);
   if (turn.reachable) pursue(turn);

@@ -9,6 +9,8 @@ export function createContacts({ clock, connections }) {
   const restless = new Set();
 
   const isCurrent = (entry) => entries.get(entry.cableId) === entry;
+  const connectionOf = (entry) =>
+    entry?.ready && isCurrent(entry) ? connections.get(entry.cableId) : undefined;
 
   function review(entry) {
     const rests = entry.state && isAtRest(entry.state, entry.contact);
@@ -40,21 +42,25 @@ export function createContacts({ clock, connections }) {
     cableIds: () => [...entries.keys()],
     /** Those for which time alone may bring a decision. */
     restless: () => [...restless],
-    connectionOf: (entry) =>
-      entry?.ready && isCurrent(entry) ? connections.get(entry.cableId) : undefined,
+    connectionOf,
+
+    reset(entry) {
+      const connection = connectionOf(entry);
+      entry.ready = false;
+      connection?.reset();
+    },
 
     remember(cableId, entry, { state, contact }) {
-      if (entry) entry.contact = entry.missed ? afterMissedReport(contact) : contact;
-      if (entry) entry.missed = false;
+      if (entry) entry.contact = contact;
       const current = entries.get(cableId);
       if (!current) return;
       current.state = state;
       review(current);
     },
 
-    /** A report was lost on our side, or a commit failed: read again, and ask the cable again. */
+    /** After a failed commit, neither the copy of the state nor what was heard is complete. */
     distrust(entry) {
-      Object.assign(entry, { state: null, missed: true });
+      Object.assign(entry, { state: null, contact: afterMissedReport(entry.contact) });
       review(entry);
     },
   };

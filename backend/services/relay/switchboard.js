@@ -2,7 +2,7 @@ import { deadlineOf, decide } from '../../rules/relay/index.js';
 import { createLane } from './lane.js';
 import { createLedger } from './ledger.js';
 
-// While storage stalls, a cable's reports beyond this are dropped, and it is asked again later.
+// While storage stalls, a cable with more reports waiting is dropped, and tells afresh on return.
 const BACKLOG_LIMIT = 256;
 
 /**
@@ -49,10 +49,7 @@ export function createSwitchboard({ store, clock, log, contacts, announce }) {
     const { entry, reset, orders } = decision;
     contacts.remember(cableId, entry, decision);
     if (orders.length > 0) write(cableId, decision);
-    if (!reset) return;
-    const connection = contacts.connectionOf(entry);
-    entry.ready = false;
-    connection?.reset();
+    if (reset) contacts.reset(entry);
   }
 
   async function runRound(jobs) {
@@ -81,8 +78,7 @@ export function createSwitchboard({ store, clock, log, contacts, announce }) {
       const backlog = lane.jobsOf(job.cableId).length;
       if (backlog === 0 && shortcut(job)) return undefined;
       if (backlog < BACKLOG_LIMIT || job.asker) return lane.add(job);
-      const entry = entryOf(job);
-      if (entry) contacts.distrust(entry);
+      if (job.entry) contacts.reset(job.entry);
       return undefined;
     },
     idle: lane.idle,
