@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../utils/theme';
 import { Touchable } from './Touchable';
 
-/** With `onPress` and a `label` it is a button. */
+/** With `onPress` it is a button, named by the words on it. */
 export function Card({ style, ...props }) {
-  const Surface = props.onPress ? Touchable : View;
-  return <Surface {...props} style={[styles.card, style]} />;
+  const surface = { ...props, style: [styles.card, style] };
+  return props.onPress ? <Touchable namedByContent {...surface} /> : <View {...surface} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,9 +1,12 @@
 import { Pressable } from 'react-native';
 import { opacity } from '../utils/theme';
 
-/** The base of every control. It cannot be made without a label, and dims while pressed. */
-export function Touchable({ label, role = 'button', style, ...props }) {
-  if (!label) throw new Error('A control needs a label');
+/**
+ * The base of every control; it dims while pressed. It cannot be made without a label, unless it
+ * is `namedByContent`: then a screen reader says the words that it shows.
+ */
+export function Touchable({ label, namedByContent = false, role = 'button', style, ...props }) {
+  if (!label && !namedByContent) throw new Error('A control needs a label');
   return (
     <Pressable
       role={role}

@@ -4,7 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { usePalette } from '../hooks/usePalette';
-import { selectRestored, selectSignedIn } from '../store/session';
+import { selectBackendUrl, selectRestored, selectSignedIn } from '../store/session';
 import { DEVICE_SCREENS, SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
 import { WhileDeviceExists } from './WhileDeviceExists';
 
@@ -31,6 +31,7 @@ function navigationThemeOf(palette) {
 export function RootNavigator() {
   const restored = useSelector(selectRestored);
   const signedIn = useSelector(selectSignedIn);
+  const backendUrl = useSelector(selectBackendUrl);
   const palette = usePalette();
   const theme = useMemo(() => navigationThemeOf(palette), [palette]);
   if (!restored) return null;
@@ -41,7 +42,10 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
       onReady={SplashScreen.hide}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        initialRouteName={backendUrl ? undefined : 'Server'}
+        screenOptions={{ headerShown: false }}
+      >
         {register(signedIn ? SIGNED_IN_SCREENS : SIGNED_OUT_SCREENS)}
         {signedIn && register(DEVICE_SCREENS, deviceLayout)}
       </Stack.Navigator>

@@ -1,1 +1,62 @@
-export const SignUpScreen = () => null;
+import { LIMITS, signUpRequest } from '@smart-cable/contract';
+import { useSignUpMutation } from '../api/auth';
+import { AuthScreen } from '../components/AuthScreen';
+import { Button } from '../components/Button';
+import { EmailField, PasswordField, SubmitButton } from '../components/Form';
+import { LinkLine } from '../components/LinkLine';
+import { TickField } from '../components/TickField';
+import { useBackendPage } from '../hooks/useBackendPage';
+import { useSubmitForm } from '../hooks/useSubmitForm';
+import { withConfirmation } from '../utils/withConfirmation';
+
+const schema = withConfirmation(signUpRequest, 'password');
+
+export function SignUpScreen({ navigation, route }) {
+  const openPage = useBackendPage();
+  const [signUp] = useSignUpMutation();
+  const form = useSubmitForm({
+    schema,
+    defaultValues: {
+      email: route.params?.email ?? '',
+      password: '',
+      confirmation: '',
+      acceptedPrivacy: false,
+    },
+    onSubmit: ({ confirmation, ...request }) => signUp(request).unwrap(),
+  });
+
+  return (
+    <AuthScreen title="Sign up">
+      <EmailField form={form} next="password" />
+      <PasswordField
+        isNew
+        form={form}
+        name="password"
+        label="Password"
+        hint={`At least ${LIMITS.passwordMinLength} characters, with a letter and a digit`}
+        next="confirmation"
+      />
+      <PasswordField isNew form={form} name="confirmation" label="Confirm password" />
+      <TickField
+        form={form}
+        name="acceptedPrivacy"
+        label="I accept the privacy policy"
+        trailing={
+          <Button
+            variant="link"
+            role="link"
+            label="Read"
+            aria-label="Read the privacy policy"
+            onPress={() => openPage('/privacy')}
+          />
+        }
+      />
+      <SubmitButton form={form} label="Create account" />
+      <LinkLine
+        question="Have an account?"
+        label="Sign in"
+        onPress={() => navigation.popTo('SignIn')}
+      />
+    </AuthScreen>
+  );
+}

@@ -1,0 +1,49 @@
+import assert from 'node:assert/strict';
+import { join } from 'node:path';
+import axe from 'axe-core';
+
+const CONTROLS =
+  'button, input, textarea, [role=radio], [role=checkbox], [role=switch], [role=tab], [role=link]';
+const MIN_TARGET = 44;
+
+/** Runs in the page. */
+function findLayoutFaults({ controls, minTarget }) {
+  const shown = (selector) =>
+    [...document.querySelectorAll(selector)].filter((element) => element.checkVisibility());
+  const nameOf = (element) => element.getAttribute('aria-label') ?? element.textContent;
+  const tooSmall = shown(controls).filter(
+    ({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minTarget,
+  );
+  const offScreen = shown(`${controls}, [dir=auto]`).filter((element) => {
+    const { left, right } = element.getBoundingClientRect();
+    return left < -1 || right > document.documentElement.clientWidth + 1;
+  });
+  return [
+    ...tooSmall.map((element) => `too small to tap: ${nameOf(element)}`),
+    ...offScreen.map((element) => `off the screen: ${nameOf(element)}`),
+  ];
+}
+
+async function findAccessFaults(page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${failureSummary} ${html}`),
+    );
+}
+
+/**
+ * Fails if the screen overflows sideways, has a target under 44 or a serious axe-core finding.
+ * With SCREENSHOT_DIR set, it also saves a picture under `name`.
+ */
+export async function checkScreen(page, name) {
+  const dir = process.env.SCREENSHOT_DIR;
+  if (dir) await page.screenshot({ path: join(dir, `${name}-${page.viewportSize().width}.png`) });
+  const layout = await page.evaluate(findLayoutFaults, {
+    controls: CONTROLS,
+    minTarget: MIN_TARGET,
+  });
+  assert.deepEqual([...layout, ...(await findAccessFaults(page))], [], name);
+}

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectNowMs } from '../../store/clock';
+import { describePresence } from '../../utils/deviceStatus';
+import { colors, tabularDigits } from '../../utils/theme';
+import { formatAge, toMs } from '../../utils/time';
+import { Dot } from '../Dot';
+import { Text } from '../Text';
+
+function dotColorOf({ reachable, presence }) {
+  if (reachable) return colors.good;
+  return presence === 'offline' ? colors.bad : colors.muted;
+}
+
+/** The only part of a card that changes with each second. */
+export function PresenceLine({ device, status }) {
+  const words = useSelector((state) => {
+    const nowMs = selectNowMs(state);
+    return status.presence === 'online' && status.reading === 'old'
+      ? `Online · reading ${formatAge(nowMs - toMs(device.latest.at))} old`
+      : describePresence(device, nowMs);
+  });
+
+  return (
+    <View style={styles.line}>
+      <Dot color={dotColorOf(status)} diameter={8} />
+      <Text variant="meta" style={styles.words}>
+        {words}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 6 },
+  words: { flexShrink: 1, ...tabularDigits },
+});

@@ -1,0 +1,38 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { writeChosenBackend } from '../../src/services/backendChoice';
+import { writeSession } from '../../src/services/savedSession';
+
+/** Starts the whole app on `backend`: signed in as `owner`, or as a fresh install without one. */
+export async function launchApp(backend, owner, props) {
+  await writeChosenBackend(backend.url);
+  if (owner) {
+    const { user, accessToken, refreshToken } = owner;
+    await writeSession({ backendUrl: backend.url, user, tokens: { accessToken, refreshToken } });
+  }
+  render(<App {...props} />);
+  await seeScreen(owner ? 'Devices' : 'Sign in');
+}
+
+/** A cold start with whatever the phone has kept. */
+export function relaunchApp() {
+  screen.unmount();
+  render(<App />);
+}
+
+export const seeScreen = (title) => screen.findByRole('heading', { name: title });
+
+export async function tap(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
+
+export async function fill(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+export const findCard = (name) => screen.findByRole('button', { name });
+
+export async function openDevice({ name }) {
+  fireEvent.press(await findCard(name));
+  await seeScreen(name);
+}

@@ -1,0 +1,32 @@
+import axios, { AxiosError, getAdapter } from 'axios';
+import { state } from './state';
+
+export const netInfo = {
+  configure: (settings) => Object.assign(state.netInfoSettings, settings),
+  addEventListener(listener) {
+    const listeners = state.netInfoListeners;
+    listeners.add(listener);
+    listener({ isConnected: state.connected });
+    return () => listeners.delete(listener);
+  },
+};
+
+const sendOverHttp = getAdapter('http');
+
+function requireNetwork(config) {
+  if (!state.connected) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+}
+
+/** Real HTTP, as far as the phone's network lets it through. */
+axios.defaults.adapter = async (config) => {
+  const request = `${config.method.toUpperCase()} ${config.url}`;
+  state.requests.push(request);
+  requireNetwork(config);
+  const holdIndex = state.holds.findIndex(({ pattern }) => pattern.test(request));
+  const [hold] = holdIndex < 0 ? [] : state.holds.splice(holdIndex, 1);
+
+  const response = await sendOverHttp({ ...config, proxy: false });
+  await hold?.keep(response);
+  requireNetwork(config);
+  return response;
+};

@@ -1,0 +1,19 @@
+/** What the fakes of one test share. `phone` is the tests' view of it. */
+export const state = {};
+
+export const resetState = () =>
+  Object.assign(state, {
+    keychain: new Map(),
+    haptics: [],
+    openedPages: [],
+    openedSettings: 0,
+    connected: true,
+    netInfoSettings: {},
+    netInfoListeners: new Set(),
+    appStateListeners: new Set(),
+    requests: [],
+    holds: [],
+    cameraPermission: 'undetermined',
+    cameraAnswer: 'granted',
+    scanners: new Set(),
+  });
