@@ -3,8 +3,6 @@ import { openLink } from './link.js';
 
 const TICK_MS = 250;
 const SETTLE_ROUNDS_MAX = 12;
-// An acknowledgement can overtake the order that the same message gave rise to.
-const QUIET_ROUNDS = 2;
 
 const BEHAVIOURS = {
   normal: { locked: false, ignoresSwitching: false },
@@ -22,7 +20,8 @@ export function startCable({ cable, brokerUrl, ca, connect = true, ...options })
   let stopped = false;
   let failures = 0;
   let retryAt = 0;
-  let received = 0;
+  let messages = 0;
+  let messagesSettled = 0;
 
   const loses = (direction) => losses[direction] > 0 && losses[direction]-- > 0;
 
@@ -31,7 +30,10 @@ export function startCable({ cable, brokerUrl, ca, connect = true, ...options })
     kind: cable.kind,
     topic: cable.mqtt.topic,
     clientId: cable.mqtt.clientId,
-    publish: (...message) => loses('outgoing') || link.publish(...message),
+    publish(...message) {
+      messages += 1;
+      if (!loses('outgoing')) link.publish(...message);
+    },
     subscribe: (filter) => link.subscribe(filter),
   });
   const { connection } = firmware;
@@ -48,7 +50,7 @@ export function startCable({ cable, brokerUrl, ca, connect = true, ...options })
         firmware.connected();
       },
       onMessage(topic, payload) {
-        received += 1;
+        messages += 1;
         if (!loses('incoming')) firmware.receive(topic, payload);
         if (!shouldConnect()) link?.close();
       },
@@ -67,17 +69,21 @@ export function startCable({ cable, brokerUrl, ca, connect = true, ...options })
     else if (!link && clock.now() >= retryAt) dial();
   }
 
-  /** Goes on until round trips bring no new order, so that follow-up questions are answered. */
+  /**
+   * Goes on until a round trip with no other message since the one before it, because an
+   * acknowledgement can overtake the order that an earlier message gave rise to.
+   */
   async function converse() {
-    let quiet = 0;
-    for (let round = 0; round < SETTLE_ROUNDS_MAX && quiet < QUIET_ROUNDS; round += 1) {
+    let known = messagesSettled;
+    for (let round = 0; round < SETTLE_ROUNDS_MAX; round += 1) {
       if (!shouldConnect()) return link?.close();
       if (!link) dial();
       const current = link;
-      const before = received;
       await current.opened;
-      quiet = (await current.roundTrip()) && received === before ? quiet + 1 : 0;
+      if ((await current.roundTrip()) && messages === known) break;
+      known = messages;
     }
+    messagesSettled = known;
   }
 
   // A broker that is down or refuses the login leaves the plug retrying, which is settled too.

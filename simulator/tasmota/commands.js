@@ -27,7 +27,7 @@ export function createConsole({ plug, habits, timers, payloads, reply, setPower,
     if (habits.ignoresSwitching) return;
     const [duration, first = '1'] = argument.split(',').map((part) => part.trim());
     const durationMs = Number.parseInt(duration, duration.startsWith('0') ? 8 : 10) || 0;
-    const side = first === '0' ? 'off' : 'on';
+    const side = WORDS.get(first.toLowerCase()) ?? 'off';
     timers.start(Math.max(durationMs, TIMER_MIN_MS), side === 'on' ? 'off' : 'on');
     setPower(side);
   }

@@ -5,7 +5,7 @@ const set = (side, more) => ['set', 'Switch.Set', { id: 0, on: side === 'on', ..
 export const listComponents = (offset) => [
   'components',
   'Shelly.GetComponents',
-  { offset, dynamic_only: true, include: ['config', 'status'] },
+  { offset, dynamic_only: true },
 ];
 /** Switch.Set answers only with the state before, and its notification can come much later. */
 export const readResult = (side) => ['result', 'Switch.GetStatus', { id: 0 }, side];

@@ -5,6 +5,7 @@ const WIRED = /^(temperature|humidity):1\d\d$/;
 const BLUETOOTH = /^bthomesensor:2\d\d$/;
 const WIRED_VALUES = { temperature: ['temperatureC', 'tC'], humidity: ['humidityPct', 'rh'] };
 const ADDRESS_LENGTH = 17;
+const SILENT_AFTER_S = 3600;
 
 /** BTHome object ids. */
 const BLUETOOTH_FIELDS = new Map([
@@ -22,6 +23,7 @@ export function createSensors() {
   const askedAbout = new Set();
   const touched = new Set();
   let unknownSeen = false;
+  let nowS = null;
 
   const hasRoomSensor = (address) =>
     [...sources.values()].some(
@@ -31,6 +33,7 @@ export function createSensors() {
   const counts = (source) => source.field !== 'batteryPct' || hasRoomSensor(source.address);
 
   function update(name, part) {
+    if (name === 'sys') nowS = finite(part.unixtime) ?? nowS;
     const wired = WIRED.exec(name);
     if (wired && !sources.has(name)) {
       const [field, key] = WIRED_VALUES[wired[1]];
@@ -51,7 +54,10 @@ export function createSensors() {
     if (typeof name !== 'string' || !BLUETOOTH.test(name) || !isObject(config)) return;
     const address = typeof config.addr === 'string' ? config.addr.slice(0, ADDRESS_LENGTH) : '';
     sources.set(name, { field: BLUETOOTH_FIELDS.get(config.obj_id), key: 'value', address });
-    if (isObject(status)) update(name, status);
+    if (!isObject(status)) return;
+    // The Shelly keeps the last value of a sensor whose battery ran out long ago.
+    const silent = nowS - (finite(status.last_updated_ts) ?? nowS) > SILENT_AFTER_S;
+    update(name, silent ? { value: null } : status);
   }
 
   /** A wired sensor is notified only when it changes, so its held value is still the present one. */

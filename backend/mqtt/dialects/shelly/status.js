@@ -22,17 +22,14 @@ export function readTimer(relay, nowS) {
 export function createStatus(sensors) {
   const meter = createMeter();
   let output;
-  let unannounced = 0;
+  let announcesLate = false;
 
   function readRelay(relay, { full }) {
     if (typeof relay?.output !== 'boolean') return {};
     const changed = output !== undefined && relay.output !== output;
-    // Some firmware announces a switch long after we have read it. By then it may be untrue.
-    if (!full && unannounced > 0) {
-      unannounced -= 1;
-      if (changed) return { doubtful: true };
-    }
-    if (changed && full) unannounced += 1;
+    // Some firmware announces a switch long after it happened, when it may no longer be true.
+    if (changed && !full && announcesLate) return { doubtful: true };
+    if (changed && full) announcesLate = true;
     if (changed) meter.switched(RELAY);
     output = relay.output;
     return { relay: output ? 'on' : 'off' };

@@ -1,0 +1,46 @@
+import { dialects } from '../../mqtt/dialects/index.js';
+
+export const TOPIC = 'sc7k2m';
+
+const asText = (body) => (typeof body === 'string' ? body : JSON.stringify(body));
+
+export const reading = (values) => ({
+  voltageV: null,
+  currentA: null,
+  activePowerW: null,
+  powerFactor: null,
+  frequencyHz: null,
+  energyKWh: null,
+  ...values,
+});
+
+export function openTasmota() {
+  const session = dialects.tasmota.open({ topic: TOPIC });
+  const from = (prefix) => (leaf, body) => session.read(`${prefix}/${TOPIC}/${leaf}`, asText(body));
+  return { ...session, tele: from('tele'), stat: from('stat'), cmnd: from('cmnd') };
+}
+
+export function openShelly() {
+  const session = dialects.shelly.open({ topic: TOPIC });
+  const hear = (leaf, body) => session.read(`${TOPIC}/${leaf}`, asText(body));
+  const answer = (request, outcome) => {
+    const { id, src } = JSON.parse(request.payload);
+    return session.read(
+      `${src}/rpc`,
+      asText({ id, src: 'shellyplugsg3-aabbccddeeff', ...outcome }),
+    );
+  };
+  let ts = 1_799_226_900;
+  const notifier = (method) => (params) =>
+    hear('events/rpc', { method, params: { ts: (ts += 1), ...params } });
+
+  return {
+    ...session,
+    hear,
+    answer,
+    notify: notifier('NotifyStatus'),
+    notifyFull: notifier('NotifyFullStatus'),
+    /** Writes `order` and answers its first request with `result`. */
+    ask: (order, result) => answer(session.write(order)[0], { result }),
+  };
+}

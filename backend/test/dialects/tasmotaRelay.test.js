@@ -1,0 +1,145 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { TOPIC, openTasmota } from './sessions.js';
+
+const UNKNOWN = { Command: 'Unknown' };
+const CUT_OFF = { type: 'cutOff', seconds: 300 };
+const ASK = { type: 'askTimer' };
+const CLEAR = { type: 'clearTimer', relay: 'on' };
+const RESTORE = { Remaining: 281_000, Command: 'Power1 1' };
+
+function after(...orders) {
+  const plug = openTasmota();
+  orders.forEach(plug.write);
+  return plug;
+}
+
+test('each order is written as the commands that the firmware knows', () => {
+  const written = (order) =>
+    openTasmota()
+      .write(order)
+      .map(({ topic, payload }) => `${topic.replace(`cmnd/${TOPIC}/`, '')} ${payload}`.trim());
+  assert.deepEqual(written({ type: 'describe' }), ['Status 11', 'Status 10', 'Status 2']);
+  assert.deepEqual(written({ type: 'switch', to: 'on' }), ['POWER 1']);
+  assert.deepEqual(written({ type: 'switch', to: 'off' }), ['POWER 0']);
+  assert.deepEqual(written({ type: 'cutOff', seconds: 86_400 }), ['TimedPower1 86400000,0']);
+  assert.deepEqual(written(ASK), ['TimedPower']);
+  assert.deepEqual(written(CLEAR), ['TimedPower1']);
+});
+
+test('only the JSON reply is a command result, wherever the settings put it', () => {
+  const plug = openTasmota();
+  const result = { relay: 'off', result: true };
+  assert.deepEqual(plug.stat('RESULT', { POWER: 'OFF' }), result);
+  assert.deepEqual(plug.stat('RESULT', { POWER1: 'OFF' }), result);
+  assert.deepEqual(plug.stat('POWER', { POWER: 'OFF' }), result);
+  assert.deepEqual(plug.stat('POWER', 'OFF'), { relay: 'off' });
+  assert.deepEqual(plug.stat('POWER1', 'on'), { relay: 'on' });
+  const state = { Uptime: '0T00:00:09', UptimeSec: 9, POWER: 'OFF', Wifi: { SSId: 'home' } };
+  assert.deepEqual(plug.stat('RESULT', state), { relay: 'off', uptimeS: 9 });
+  assert.deepEqual(plug.tele('STATE', state), { relay: 'off', uptimeS: 9 });
+  assert.deepEqual(plug.stat('STATUS11', { StatusSTS: state }), { relay: 'off', uptimeS: 9 });
+});
+
+test('a second relay is not taken for the first', () => {
+  const plug = openTasmota();
+  assert.equal(plug.stat('RESULT', { POWER2: 'ON' }), null);
+  assert.equal(plug.stat('POWER2', 'ON'), null);
+  assert.deepEqual(plug.tele('STATE', { POWER1: 'OFF', POWER2: 'ON' }), { relay: 'off' });
+});
+
+test('the state announced after a boot does not look like the refusal of a restore', () => {
+  const plug = after({ type: 'switch', to: 'on' });
+  assert.deepEqual(plug.tele('INFO3', { Info3: { RestartReason: {} } }), { rebooted: true });
+  assert.deepEqual(plug.stat('RESULT', { POWER: 'OFF' }), { relay: 'off' });
+  assert.deepEqual(plug.stat('RESULT', { POWER: 'ON' }), { relay: 'on', result: true });
+});
+
+test('old and new firmware give their version and uptime', () => {
+  const plug = openTasmota();
+  assert.deepEqual(plug.tele('INFO1', { Version: '9.1.0(lite)' }), { firmware: '9.1.0' });
+  assert.equal(plug.tele('INFO1', { Info1: { Version: '13.4.1.2(x)-2_7' } }).firmware, '13.4.1.2');
+  assert.equal(plug.stat('STATUS2', { StatusFWR: { Version: '14.2.0(x)' } }).firmware, '14.2.0');
+  assert.equal(plug.stat('STATUS2', { StatusFWR: { Version: '<script>' } }), null);
+  assert.deepEqual(plug.tele('STATE', { Uptime: '1T02:00:10' }), { uptimeS: 93_610 });
+});
+
+test('a setting that gets in the way is named', () => {
+  const plug = openTasmota();
+  const foreignWord = plug.stat('RESULT', { POWER: 'AUS' });
+  assert.equal(foreignWord.relay, 'unknown');
+  assert.match(foreignWord.advice, /StateText1/);
+  assert.match(plug.cmnd('POWER', 'ON').advice, /ButtonTopic/);
+  assert.match(plug.stat('STATUS', { Status: { PowerLock: '01' } }).advice, /PowerLock1/);
+  for (const topic of [`${TOPIC}/tele/SENSOR`, 'tele/tasmota_A1B2C3/LWT', `tele/${TOPIC}x/STATE`]) {
+    const { dropped, advice, ...rest } = plug.read(topic, '{"POWER":"ON"}');
+    assert.deepEqual([dropped, rest], ['foreign_topic', {}]);
+    assert.match(advice, /FullTopic/);
+  }
+});
+
+test('what every plug sends on connect is of no use and no fault', () => {
+  const plug = openTasmota();
+  assert.equal(plug.tele('LWT', 'Online'), null);
+  assert.equal(plug.cmnd('POWER', ''), null);
+  assert.equal(plug.read('tasmota/discovery/AABBCCDDEEFF/sensors', '{"sn":{}}'), null);
+  assert.deepEqual(plug.tele('SENSOR', '{"ENERGY":'), { dropped: 'malformed' });
+});
+
+test('a plug may listen to its own commands only', () => {
+  const { subscription } = openTasmota();
+  assert.equal(subscription(`cmnd/${TOPIC}/#`), 'commands');
+  assert.equal(subscription(`stat/${TOPIC}/#`), 'harmless');
+  for (const filter of ['cmnd/tasmotas/#', `cmnd/${TOPIC}x/#`, 'cmnd/+/POWER', '#', '$SYS/#']) {
+    assert.equal(subscription(filter), 'foreign', filter);
+  }
+});
+
+test('the timer is running only if it will switch the first relay on', () => {
+  const listed = (TimedPower) => after(CUT_OFF, ASK).stat('RESULT', { TimedPower });
+  assert.deepEqual(listed([RESTORE]), { timer: 'running', timerRemainingS: 281 });
+  assert.deepEqual(listed([{ ...RESTORE, Command: 'Power2 1' }]), { timer: 'clear' });
+  assert.deepEqual(listed([{ ...RESTORE, Command: 'Power1 0' }]), { timer: 'clear' });
+  assert.deepEqual(listed('Empty'), { timer: 'clear' });
+  assert.equal(listed([7]), null);
+});
+
+test('"Done" clears the timer only when we asked for it', () => {
+  assert.deepEqual(after(CLEAR).stat('TIMEDPOWER', { TimedPower: 'Done' }), { timer: 'clear' });
+  assert.equal(after().stat('RESULT', { TimedPower: 'Done' }), null);
+});
+
+test('a timer reply from before the newest cut-off is asked again', () => {
+  const plug = after(ASK, CUT_OFF, ASK);
+  assert.deepEqual(plug.stat('RESULT', { TimedPower: [RESTORE] }), {
+    followUp: after().write(ASK),
+  });
+  assert.deepEqual(plug.stat('RESULT', { TimedPower: 'Empty' }), { timer: 'clear' });
+});
+
+test('an unknown command means old firmware only when it answers a cut-off', () => {
+  const plug = after(CUT_OFF, ASK);
+  const { advice, ...report } = plug.stat('RESULT', UNKNOWN);
+  assert.deepEqual(report, { timer: 'clear', refusal: 'firmware_too_old' });
+  assert.match(advice, /13\.4/);
+  assert.deepEqual(plug.stat('RESULT', UNKNOWN), { timer: 'clear' });
+  assert.equal(plug.stat('RESULT', UNKNOWN), null);
+
+  assert.deepEqual(after(CLEAR).stat('COMMAND', UNKNOWN), { timer: 'clear' });
+  assert.equal(after({ type: 'switch', to: 'on' }).stat('RESULT', UNKNOWN), null);
+  assert.equal(after(CUT_OFF, { type: 'switch', to: 'on' }).stat('RESULT', UNKNOWN), null);
+});
+
+test("a typing mistake in the plug's console fails nothing", () => {
+  assert.equal(after(CUT_OFF, ASK).stat('RESULT', { ...UNKNOWN, Input: 'POWR' }), null);
+  const plug = after(CUT_OFF, ASK);
+  plug.stat('RESULT', { POWER: 'OFF' });
+  plug.stat('RESULT', { TimedPower: [RESTORE] });
+  assert.equal(plug.stat('RESULT', UNKNOWN), null);
+  assert.equal(plug.stat('RESULT', { Command: 'Error' }), null);
+});
+
+test('a plug with no relay refuses to switch', () => {
+  const report = after({ type: 'switch', to: 'on' }).stat('RESULT', { Command: 'Error' });
+  assert.deepEqual(report, { refusal: 'refused_by_device' });
+});
