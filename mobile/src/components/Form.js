@@ -1,3 +1,4 @@
+import { LIMITS } from '@smart-cable/contract';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -8,6 +9,8 @@ import { Banner } from './Banner';
 import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { TextBox } from './TextBox';
+
+export const PASSWORD_RULE = `At least ${LIMITS.passwordMinLength} characters, with a letter and a digit`;
 
 /**
  * A `TextBox` bound to the field `name` of a `useSubmitForm`. The return key moves to the field

@@ -1,16 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { colors, column, size, space } from '../utils/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-/** Back, a centred title and `actions`, an array of keyed icon buttons. */
+/** Back, a centred title and `actions`, up to two icon buttons. */
 export function HeaderBar({ title, actions }) {
   const navigation = useNavigation();
-  const side = { width: size.target * Math.max(1, Children.count(actions)) };
+  const side = { width: size.target * (actions ? 2 : 1) };
 
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.bar}>

@@ -1,1 +1,51 @@
-export const ChangePasswordScreen = () => null;
+import { changePasswordRequest } from '@smart-cable/contract';
+import { useChangePasswordMutation } from '../api/account';
+import { PASSWORD_RULE, PasswordField, SubmitButton } from '../components/Form';
+import { LeaveGuard } from '../components/LeaveGuard';
+import { NeedsInternet } from '../components/NeedsInternet';
+import { Screen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { useSubmitForm } from '../hooks/useSubmitForm';
+import { useToast } from '../hooks/useToast';
+import { colors, space } from '../utils/theme';
+import { withConfirmation } from '../utils/withConfirmation';
+
+const schema = withConfirmation(changePasswordRequest, 'newPassword');
+
+export function ChangePasswordScreen({ navigation }) {
+  const toast = useToast();
+  const [changePassword, { isSuccess }] = useChangePasswordMutation();
+  const form = useSubmitForm({
+    schema,
+    defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
+    fieldOfRefusal: { wrong_password: 'currentPassword' },
+    async onSubmit({ confirmation, ...request }) {
+      await changePassword(request).unwrap();
+      toast('Password changed');
+    },
+  });
+
+  return (
+    <Screen title="Change password" contentStyle={{ gap: space.lg }}>
+      <NeedsInternet job="changing the password" />
+      <Text color={colors.muted}>You stay signed in here, and are signed out everywhere else.</Text>
+      <PasswordField
+        form={form}
+        name="currentPassword"
+        label="Current password"
+        next="newPassword"
+      />
+      <PasswordField
+        isNew
+        form={form}
+        name="newPassword"
+        label="New password"
+        hint={PASSWORD_RULE}
+        next="confirmation"
+      />
+      <PasswordField isNew form={form} name="confirmation" label="Confirm new password" />
+      <SubmitButton form={form} label="Save password" />
+      <LeaveGuard form={form} saved={isSuccess} onSaved={navigation.goBack} />
+    </Screen>
+  );
+}

@@ -1,1 +1,86 @@
-export const DeleteAccountScreen = () => null;
+import { deleteAccountRequest } from '@smart-cable/contract';
+import Trash from 'lucide-react-native/icons/trash';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { z } from 'zod';
+import { useDeleteAccountMutation } from '../api/account';
+import { Card } from '../components/Card';
+import { PasswordField, SubmitButton, TextField } from '../components/Form';
+import { IconWell } from '../components/IconWell';
+import { LeaveGuard } from '../components/LeaveGuard';
+import { LoadLeftOff } from '../components/LoadLeftOff';
+import { NeedsInternet } from '../components/NeedsInternet';
+import { Screen } from '../components/Screen';
+import { Text } from '../components/Text';
+import { useSubmitForm } from '../hooks/useSubmitForm';
+import { useToast } from '../hooks/useToast';
+import { selectDevicesById } from '../store/devices';
+import { sessionEnded } from '../store/session';
+import { colors, edge, space } from '../utils/theme';
+
+const wordField = z
+  .string()
+  .trim()
+  .regex(/^DELETE$/i, 'Type the word DELETE');
+
+const schema = deleteAccountRequest.extend({ word: wordField });
+
+export function DeleteAccountScreen() {
+  const dispatch = useDispatch();
+  const toast = useToast();
+  const devices = Object.values(useSelector(selectDevicesById));
+  const [deleteAccount] = useDeleteAccountMutation();
+  const form = useSubmitForm({
+    schema,
+    defaultValues: { word: '', password: '' },
+    fieldOfRefusal: { wrong_password: 'password' },
+    async onSubmit({ password }) {
+      await deleteAccount({ password }).unwrap();
+      dispatch(sessionEnded());
+      toast('Your account was deleted');
+    },
+  });
+  const meant = wordField.safeParse(useWatch({ control: form.control, name: 'word' })).success;
+
+  return (
+    <Screen title="Delete account" contentStyle={styles.page}>
+      <NeedsInternet job="deleting the account" />
+      <Card style={styles.warning}>
+        <View style={styles.headline}>
+          <IconWell icon={Trash} color={colors.bad} />
+          <Text variant="cardTitle" style={styles.title}>
+            This cannot be undone
+          </Text>
+        </View>
+        <Text color={colors.muted}>
+          Your account is deleted with all of its devices, graphs, commands and sensor values. The
+          cables keep working, and anyone with their pairing codes can add them.
+        </Text>
+      </Card>
+      {devices.map((device) => (
+        <LoadLeftOff named key={device.id} device={device} />
+      ))}
+      <TextField
+        form={form}
+        name="word"
+        label="Type DELETE"
+        hint="The button works once you have typed it."
+        next="password"
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <PasswordField form={form} name="password" label="Password" />
+      <SubmitButton form={form} label="Delete my account" color={colors.bad} disabled={!meant} />
+      <LeaveGuard form={form} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { gap: space.lg },
+  warning: { gap: space.md, borderColor: edge(colors.bad) },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  title: { flex: 1 },
+});

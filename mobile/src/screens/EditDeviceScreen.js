@@ -1,1 +1,29 @@
-export const EditDeviceScreen = () => null;
+import { editDeviceRequest } from '@smart-cable/contract';
+import { useEditDeviceMutation } from '../api/devices';
+import { DeviceFields } from '../components/DeviceFields';
+import { SubmitButton } from '../components/Form';
+import { LeaveGuard } from '../components/LeaveGuard';
+import { NeedsInternet } from '../components/NeedsInternet';
+import { Screen } from '../components/Screen';
+import { usePolledDevice } from '../hooks/useDevice';
+import { useSubmitForm } from '../hooks/useSubmitForm';
+import { space } from '../utils/theme';
+
+export function EditDeviceScreen({ navigation, route }) {
+  const device = usePolledDevice(route.params.deviceId);
+  const [editDevice, { isSuccess }] = useEditDeviceMutation();
+  const form = useSubmitForm({
+    schema: editDeviceRequest,
+    defaultValues: { name: device.name, description: device.description ?? '' },
+    onSubmit: (values) => editDevice({ deviceId: device.id, ...values }).unwrap(),
+  });
+
+  return (
+    <Screen title="Edit device" contentStyle={{ gap: space.lg }}>
+      <NeedsInternet job="saving" />
+      <DeviceFields form={form} />
+      <SubmitButton form={form} label="Save" />
+      <LeaveGuard form={form} saved={isSuccess} onSaved={navigation.goBack} />
+    </Screen>
+  );
+}

@@ -1,1 +1,48 @@
-export const ForgotPasswordScreen = () => null;
+import { LIMITS, resetCodeRequest } from '@smart-cable/contract';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { useState } from 'react';
+import { useSendResetCodeMutation } from '../api/account';
+import { NewPasswordStep } from '../components/account/NewPasswordStep';
+import { AuthScreen } from '../components/AuthScreen';
+import { Button } from '../components/Button';
+import { EmailField, SubmitButton } from '../components/Form';
+import { LeaveGuard } from '../components/LeaveGuard';
+import { useSubmitForm } from '../hooks/useSubmitForm';
+
+export function ForgotPasswordScreen({ navigation, route }) {
+  const [sent, setSent] = useState(null);
+  const [sendResetCode] = useSendResetCodeMutation();
+  const form = useSubmitForm({
+    schema: resetCodeRequest,
+    defaultValues: { email: route.params?.email ?? '' },
+    onSubmit: async (values) => setSent(await sendResetCode(values).unwrap()),
+  });
+
+  const footer = (
+    <Button variant="link" icon={ArrowLeft} label="Back to sign in" onPress={navigation.goBack} />
+  );
+
+  if (sent) {
+    return (
+      <NewPasswordStep
+        sent={sent}
+        footer={footer}
+        onSent={setSent}
+        onWrongAddress={() => setSent(null)}
+        onDone={() => navigation.popTo('SignIn', { email: sent.email })}
+      />
+    );
+  }
+
+  return (
+    <AuthScreen
+      title="Forgot password"
+      intro={`We will e-mail you a ${LIMITS.resetCodeLength}-digit code to choose a new one with.`}
+      footer={footer}
+    >
+      <EmailField form={form} />
+      <SubmitButton form={form} label="Send code" />
+      <LeaveGuard form={form} />
+    </AuthScreen>
+  );
+}

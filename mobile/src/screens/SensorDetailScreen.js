@@ -1,1 +1,79 @@
-export const SensorDetailScreen = () => null;
+import { MESSAGES } from '@smart-cable/contract';
+import BatteryWarning from 'lucide-react-native/icons/battery-warning';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import { StyleSheet, View } from 'react-native';
+import { Banner } from '../components/Banner';
+import { Card } from '../components/Card';
+import { IconWell } from '../components/IconWell';
+import { OfflineBanner } from '../components/OfflineBanner';
+import { Screen } from '../components/Screen';
+import { SENSOR_ICONS } from '../components/sensorIcons';
+import { EmptyState } from '../components/States';
+import { Text } from '../components/Text';
+import { useDeviceStatus, usePolledDevice } from '../hooks/useDevice';
+import { useServerNow } from '../hooks/useServerNow';
+import { describePresence } from '../utils/deviceStatus';
+import { formatFigure, QUANTITIES } from '../utils/quantities';
+import { hasLowBattery, sensorValuesOf } from '../utils/sensor';
+import { colors, space } from '../utils/theme';
+import { formatAgo } from '../utils/time';
+
+function ValueCard({ field, value, atMs, color, nowMs }) {
+  const { label, unit } = QUANTITIES[field];
+  return (
+    <Card accessible style={styles.card}>
+      <IconWell icon={SENSOR_ICONS[field]} color={color} />
+      <View style={styles.words}>
+        <Text variant="cardTitle">{label}</Text>
+        <Text variant="meta">Updated {formatAgo(atMs, nowMs)}</Text>
+      </View>
+      <Text variant="figure" color={color} maxFontSizeMultiplier={1.4}>
+        {formatFigure(field, value)}
+        <Text color={colors.muted} style={styles.unit}>{` ${unit || 'index'}`}</Text>
+      </Text>
+    </Card>
+  );
+}
+
+export function SensorDetailScreen({ route }) {
+  const device = usePolledDevice(route.params.deviceId);
+  const { reachable } = useDeviceStatus(device);
+  const nowMs = useServerNow();
+  const sensor = device.sensor?.accepted ? device.sensor : null;
+  const values = sensor ? sensorValuesOf(sensor, { nowMs, reachable }) : [];
+
+  return (
+    <Screen title="Sensor">
+      <OfflineBanner />
+      <View>
+        <Text variant="cardTitle">{device.name}</Text>
+        <Text variant="meta">{describePresence(device, nowMs)}</Text>
+      </View>
+      {sensor && hasLowBattery(sensor) && (
+        <Banner
+          alert
+          icon={BatteryWarning}
+          color={colors.bad}
+          message="Low battery. Replace or charge it soon."
+        />
+      )}
+      {values.map((entry) => (
+        <ValueCard key={entry.field} {...entry} nowMs={nowMs} />
+      ))}
+      {values.length === 0 && (
+        <EmptyState
+          icon={Thermometer}
+          color={colors.muted}
+          title={MESSAGES.noSensorData}
+          message="Check that the sensor is connected to the cable and has power."
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  words: { flex: 1, gap: 2 },
+  unit: { fontWeight: '400', lineHeight: 32 },
+});

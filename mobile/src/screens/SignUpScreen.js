@@ -1,8 +1,8 @@
-import { LIMITS, signUpRequest } from '@smart-cable/contract';
+import { signUpRequest } from '@smart-cable/contract';
 import { useSignUpMutation } from '../api/auth';
 import { AuthScreen } from '../components/AuthScreen';
 import { Button } from '../components/Button';
-import { EmailField, PasswordField, SubmitButton } from '../components/Form';
+import { EmailField, PASSWORD_RULE, PasswordField, SubmitButton } from '../components/Form';
 import { LinkLine } from '../components/LinkLine';
 import { TickField } from '../components/TickField';
 import { useBackendPage } from '../hooks/useBackendPage';
@@ -33,7 +33,7 @@ export function SignUpScreen({ navigation, route }) {
         form={form}
         name="password"
         label="Password"
-        hint={`At least ${LIMITS.passwordMinLength} characters, with a letter and a digit`}
+        hint={PASSWORD_RULE}
         next="confirmation"
       />
       <PasswordField isNew form={form} name="confirmation" label="Confirm password" />

@@ -1,0 +1,28 @@
+import { LIMITS, SECOND_MS } from '@smart-cable/contract';
+import { useSendResetCodeMutation } from '../../api/account';
+import { useServerNow } from '../../hooks/useServerNow';
+import { useToast } from '../../hooks/useToast';
+import { Button } from '../Button';
+
+/** Counts down to when the code that was `sent` may be replaced. `onSent` gets the next one. */
+export function ResendButton({ sent: { email, resendAtMs }, onSent }) {
+  const toast = useToast();
+  const [sendResetCode, { isLoading }] = useSendResetCodeMutation();
+  const waitMs = Math.min(resendAtMs - useServerNow(), LIMITS.resetCodeResendMs);
+
+  async function resend() {
+    const { data, error } = await sendResetCode({ email });
+    toast(error?.message ?? 'A new code is on its way. Use the newest one');
+    if (data) onSent(data);
+  }
+
+  return (
+    <Button
+      variant="tinted"
+      label={waitMs > 0 ? `Resend code in ${Math.ceil(waitMs / SECOND_MS)} s` : 'Resend code'}
+      disabled={waitMs > 0}
+      busy={isLoading}
+      onPress={resend}
+    />
+  );
+}
