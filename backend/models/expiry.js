@@ -1,12 +1,16 @@
+import { sql } from 'kysely';
+
 const ROWS_PER_STEP = 500;
 
-/** Deletes a bounded number of rows whose `expiresAt` has come; true when none are left. */
-export async function purgeExpiredStep(db, { table, key, before }) {
-  const expired = db.selectFrom(table).select(key).where('expiresAt', '<=', before);
-  const { numDeletedRows } = await db
+/**
+ * Deletes a bounded number of rows whose `expiresAt` has come; true when none are left.
+ * Rows that a request holds are passed over, so the two never wait for each other.
+ */
+export async function purgeExpiredStep(store, { table, key, before }) {
+  const expired = store.db.selectFrom(table).select(key).where('expiresAt', '<=', before);
+  const { numDeletedRows } = await store.db
     .deleteFrom(table)
-    .where(key, 'in', expired.limit(ROWS_PER_STEP))
-    .where('expiresAt', '<=', before)
+    .where(sql`(${sql.join(key.map(sql.ref))})`, 'in', store.claim(expired.limit(ROWS_PER_STEP)))
     .executeTakeFirst();
   return numDeletedRows < ROWS_PER_STEP;
 }

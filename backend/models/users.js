@@ -8,18 +8,13 @@ export const findUserByEmail = (db, email) =>
   selectUser(db).where('email', '=', email).executeTakeFirst();
 
 /**
- * Locks the user's row, and says whether it still has the password that `user` was read with.
- * Checking a password takes long enough for a reset or a deletion to come in between.
+ * Locks the user's row against changes and new pairings, if it still has the password that `user`
+ * was read with. Checking a password takes long enough for a reset or a deletion to come between.
  */
-export async function holdUnchangedUser(trx, { id, passwordHash }) {
-  const { numUpdatedRows } = await trx
-    .updateTable('users')
-    .set({ passwordHash })
-    .where('id', '=', id)
-    .where('passwordHash', '=', passwordHash)
+export const holdUnchangedUser = (store, trx, { id, passwordHash }) =>
+  store
+    .lock(selectUser(trx).where('id', '=', id).where('passwordHash', '=', passwordHash))
     .executeTakeFirst();
-  return numUpdatedRows > 0;
-}
 
 export const setPasswordHash = (db, id, passwordHash) =>
   db.updateTable('users').set({ passwordHash }).where('id', '=', id).execute();

@@ -36,8 +36,9 @@ export const privacyPage = (config) =>
       },
       'Deleting your data': {
         'Remove a device': `Its history, commands and sensor values are gone from the app at once,
-          and erased in the background. Its next owner sees none of them. A timed cut-off still
-          ends on time; only that time is kept, on the cable’s record.`,
+          and erased in the background. Its next owner sees none of them. The cable’s own
+          record keeps its relay state and any timed cut-off, so that power still comes back. It
+          does not say whose the cable was.`,
         'Delete your account': `My Account, then Delete Account, does that for every device and
           erases the account. Backups that the operator made earlier are theirs to erase.`,
         Questions: operatorContact(config),

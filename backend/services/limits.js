@@ -69,7 +69,7 @@ export function createLimits({ store, clock, config }) {
     forget: (trx, { userId, email }) => deleteTalliesOf(trx, [userId, email].map(accountSubject)),
 
     runDue: createSweeper(clock, (now) =>
-      purgeExpiredStep(store.db, { table: 'tallies', key: 'subject', before: now }),
+      purgeExpiredStep(store, { table: 'tallies', key: ['subject', 'rule'], before: now }),
     ),
   };
 }

@@ -40,7 +40,7 @@ export function createAccounts({ store, clock, limits, devices, sessions, resets
 
   const whilePasswordStands = (user, refusal, work) =>
     store.transaction(async (trx) => {
-      if (!(await holdUnchangedUser(trx, user))) throw new Refusal(refusal);
+      if (!(await holdUnchangedUser(store, trx, user))) throw new Refusal(refusal);
       return work(trx);
     });
 

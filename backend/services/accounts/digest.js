@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
 
-/** A keyed hash, so that a copy of the database alone gives away no code, token or address. */
+/** A keyed hash: codes and addresses are few enough that a plain one could be looked up. */
 export const createDigest = (secret, purpose) => (text) =>
   createHmac('sha256', secret).update(`${purpose}\n${text}`).digest('base64url');

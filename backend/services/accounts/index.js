@@ -17,10 +17,10 @@ export function createAccountServices({ store, clock, log, config, limits, devic
 
   const runDue = createSweeper(clock, async (now) => {
     const finished = [
-      await purgeExpiredStep(store.db, { table: 'sessions', key: 'id', before: now }),
-      await purgeExpiredStep(store.db, {
+      await purgeExpiredStep(store, { table: 'sessions', key: ['id'], before: now }),
+      await purgeExpiredStep(store, {
         table: 'resetCodes',
-        key: 'subject',
+        key: ['subject'],
         before: now - EXPIRED_CODE_KEPT_MS,
       }),
     ];

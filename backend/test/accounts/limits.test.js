@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { PASSWORD } from '../../../testing/api.js';
+import { eventually } from '../../../testing/eventually.js';
 import {
   dumpStore,
   EMAIL,
@@ -9,6 +10,7 @@ import {
   NEW_PASSWORD,
   outcomesOf,
   readAccount,
+  refresh,
   resetPassword,
   signIn,
   UNKNOWN_EMAIL,
@@ -109,4 +111,16 @@ test('counts, codes and sessions are erased once they have run out', async (t) =
   assert.deepEqual(await tablesInUse(), ['sessions']);
   await world.advance(29 * DAY_S);
   assert.deepEqual(await tablesInUse(), []);
+});
+
+test('a backlog of expired sessions goes in steps, and a live one stays', async (t) => {
+  const { world, owner } = await startStillWorld(t);
+  const { store, services } = world.backend;
+  await store.transaction(async (trx) => {
+    for (let count = 0; count < 600; count += 1) await services.sessions.open(trx, owner.user.id);
+  });
+  await world.advance(29 * DAY_S);
+  await refresh(world, owner);
+  await world.advance(DAY_S);
+  await eventually(async () => assert.equal((await dumpStore(world)).sessions.length, 1));
 });
