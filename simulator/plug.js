@@ -10,6 +10,8 @@ export function createPlug({ clock, load, seed, habits, energyKWh = 0 }) {
   const held = { loadW: undefined, voltageV: undefined };
   const counter = { usedKWh: energyKWh, returnedKWh: 0 };
   let saved = { ...counter };
+  let midnightKWh = energyKWh;
+  let yesterdayKWh = 0;
   let countedAt = clock.now();
   let bootedAt = countedAt;
   let switchedAt = -Infinity;
@@ -19,14 +21,20 @@ export function createPlug({ clock, load, seed, habits, energyKWh = 0 }) {
   const sample = (atMs, side) =>
     circuit(atMs, { ...held, powered: side === 'on' || habits.weldedRelay });
 
+  function startNewDay() {
+    yesterdayKWh = counter.usedKWh - midnightKWh;
+    midnightKWh = counter.usedKWh;
+    // Flash wears out, so the counter is written to it only at midnight.
+    saved = { ...counter };
+  }
+
   function countUntil(untilMs) {
     const stepMs = Math.max(MINUTE_MS, (untilMs - countedAt) / COUNT_STEPS_MAX);
     while (countedAt < untilMs) {
       const nextAt = Math.min(untilMs, countedAt + stepMs);
       const kWh = toKWh(sample(countedAt, relay).activePowerW, nextAt - countedAt);
       counter[kWh < 0 ? 'returnedKWh' : 'usedKWh'] += Math.abs(kWh);
-      // Flash wears out, so the counter is written to it only at midnight.
-      if (Math.floor(nextAt / DAY_MS) > Math.floor(countedAt / DAY_MS)) saved = { ...counter };
+      if (Math.floor(nextAt / DAY_MS) > Math.floor(countedAt / DAY_MS)) startNewDay();
       countedAt = nextAt;
     }
   }
@@ -77,7 +85,8 @@ export function createPlug({ clock, load, seed, habits, energyKWh = 0 }) {
       return {
         ...sample(now, now < this.meterSettlesAt ? this.opposite : relay),
         ...counter,
-        todayKWh: counter.usedKWh - saved.usedKWh,
+        yesterdayKWh,
+        todayKWh: counter.usedKWh - midnightKWh,
       };
     },
 

@@ -36,6 +36,7 @@ export function createPayloads({ topic, clientId, mac, clock, plug, habits }) {
     return {
       TotalStartTime: totalStartTime,
       Total: roundTo(meter.usedKWh - meter.returnedKWh, 3),
+      Yesterday: roundTo(meter.yesterdayKWh, 3),
       Today: roundTo(meter.todayKWh, 3),
       ...(meter.returnedKWh > 0 && { ExportActive: roundTo(meter.returnedKWh, 3) }),
       Power: roundTo(meter.activePowerW, decimals),

@@ -69,6 +69,8 @@ test('a setting that gets in the way is named', () => {
   const foreignWord = plug.stat('RESULT', { POWER: 'AUS' });
   assert.equal(foreignWord.relay, 'unknown');
   assert.match(foreignWord.advice, /StateText1/);
+  assert.match(plug.stat('WARNING', { MaxPowerReached: 2100 }).advice, /MaxPower/);
+  assert.match(plug.cmnd('RESULT', { POWER: 'ON' }).advice, /Prefix2/);
   assert.match(plug.cmnd('POWER', 'ON').advice, /ButtonTopic/);
   assert.match(plug.stat('STATUS', { Status: { PowerLock: '01' } }).advice, /PowerLock1/);
   for (const topic of [`${TOPIC}/tele/SENSOR`, 'tele/tasmota_A1B2C3/LWT', `tele/${TOPIC}x/STATE`]) {

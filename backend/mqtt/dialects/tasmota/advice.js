@@ -8,5 +8,6 @@ export const ADVICE = Object.freeze({
     'This plug sends its button to the broker, which passes nothing on, so the button may not ' +
     'switch the relay. Run: Backlog ButtonTopic 0; SwitchTopic 0',
   powerLock: 'The relay of this plug is locked. To switch it from the app, run: PowerLock1 0',
+  limit: 'This plug has reached its MaxPower or MaxEnergy setting, and switches itself off.',
   upgrade: 'This firmware has no TimedPower. For timed cut-offs, upgrade to Tasmota 13.4 or later.',
 });

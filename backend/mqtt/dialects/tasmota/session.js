@@ -82,6 +82,7 @@ export function openSession({ topic: own }) {
     if (topic.startsWith(replies)) {
       const leaf = topic.slice(replies.length);
       if (STATUS.test(leaf)) return withBody(payload, readStatus);
+      if (leaf === 'WARNING') return { advice: ADVICE.limit };
       if (!REPLY.test(leaf)) return null;
       if (leaf.startsWith('POWER') && !payload.startsWith('{')) {
         return payload === '' ? null : readRelayWord(payload);
@@ -89,7 +90,8 @@ export function openSession({ topic: own }) {
       return withBody(payload, (body) => readReply(body, announcesBoot));
     }
     // Every connect brings an empty message to the plug's own command topic.
-    if (topic.startsWith(commands)) return payload === '' ? null : { advice: ADVICE.buttonTopic };
+    if (topic.startsWith(`${commands}POWER`))
+      return payload ? { advice: ADVICE.buttonTopic } : null;
     return DISCOVERY.test(topic) ? null : FOREIGN;
   }
 
