@@ -13,6 +13,7 @@ export const REFUSALS = Object.freeze({
   code_not_valid: { status: 409, message: 'Code not valid or already in use' },
   already_added: { status: 409, message: 'Already added' },
   command_in_progress: { status: 409, message: 'Another command is still under way' },
+  too_late: { status: 409, message: 'The command arrived too late, so nothing was switched' },
   too_large: { status: 413, message: `The request is over ${LIMITS.apiBodyBytes / 1024} kB` },
   rate_limited: { status: 429, message: 'Too many tries. Wait a little and try again' },
   internal_error: { status: 500, message: 'Something went wrong on the server' },

@@ -46,7 +46,12 @@ export const addDeviceRequest = deviceLabels.extend({ pairingCode: pairingCodeFi
 export const editDeviceRequest = deviceLabels.partial();
 
 export const commandRequest = z
-  .object({ type: oneOf(COMMAND_TYPES), durationMin: durationField.nullish() })
+  .object({
+    type: oneOf(COMMAND_TYPES),
+    durationMin: durationField.nullish(),
+    // By the backend's clock. A request that the network held up past it switches nothing.
+    notAfter: z.iso.datetime({ offset: true, error: 'Use an ISO 8601 time' }).optional(),
+  })
   .refine(({ type, durationMin }) => (type === 'timed_cutoff') === Boolean(durationMin), {
     path: ['durationMin'],
     error: 'A timed_cutoff needs a duration, and no other command takes one',
