@@ -16,6 +16,7 @@ const WHY_NOT = {
   EADDRINUSE: 'the port is already in use',
   EACCES: 'this user may not use that port',
   EADDRNOTAVAIL: 'this machine has no such address',
+  ENOTFOUND: 'there is no such host',
 };
 
 async function listen(server, scheme, host, port) {
@@ -30,15 +31,43 @@ async function listen(server, scheme, host, port) {
 
 const closed = (server) => new Promise((resolve) => server.close(resolve));
 
-export async function listenForHttp(app, { host, port, tls: certificate }) {
-  const options = { keepAliveTimeout: KEEP_ALIVE_MS, ...certificate };
-  const server = (certificate ? https : http).createServer(options, app);
+/** A renewal holds for new connections; those that are open go on undisturbed. */
+function createSecureServer(protocol, certificate, options) {
+  const pair = () => ({ cert: certificate.cert, key: certificate.key });
+  const handshakeTimeout = HANDSHAKE_WITHIN_MS;
+  const server = protocol.createServer({ ...options, ...pair(), handshakeTimeout });
+  certificate.renewals?.on('renewed', () => server.setSecureContext(pair()));
+  return server.on('tlsClientError', (_error, socket) => socket.destroy());
+}
+
+/** Keeps the TCP sockets: only they can be reset, and a stalled handshake has no other. */
+function trackSockets(server) {
+  const sockets = new Map();
+  const routeOf = (socket) => `${socket.localAddress} ${socket.remoteAddress} ${socket.remotePort}`;
+  server.on('connection', (socket) => {
+    const route = routeOf(socket);
+    sockets.set(route, socket);
+    socket.once('close', () => sockets.get(route) === socket && sockets.delete(route));
+  });
   return {
-    url: await listen(server, certificate ? 'https' : 'http', host, port),
+    // Node does not lead from a TLS socket to the one beneath it.
+    beneath: (socket) => sockets.get(routeOf(socket)),
+    destroyAll: () => sockets.forEach((socket) => socket.destroy()),
+  };
+}
+
+export async function listenForHttp(app, { host, httpHost, port, tls: certificate }) {
+  const options = { keepAliveTimeout: KEEP_ALIVE_MS };
+  const server = certificate
+    ? createSecureServer(https, certificate, options)
+    : http.createServer(options);
+  const sockets = trackSockets(server.on('request', app));
+  return {
+    url: await listen(server, certificate ? 'https' : 'http', httpHost ?? host, port),
     async close() {
       const done = closed(server);
       const closeFinished = setInterval(() => server.closeIdleConnections(), 10);
-      const giveUp = setTimeout(() => server.closeAllConnections(), FINISH_REQUESTS_MS);
+      const giveUp = setTimeout(sockets.destroyAll, FINISH_REQUESTS_MS);
       await done;
       clearInterval(closeFinished);
       clearTimeout(giveUp);
@@ -47,27 +76,19 @@ export async function listenForHttp(app, { host, port, tls: certificate }) {
 }
 
 export async function listenForMqtt(broker, { host, port, tls: certificate }) {
-  const sockets = new Map();
-  const peerOf = (socket) => `${socket.remoteAddress} ${socket.remotePort}`;
-  // Only the TCP socket can be reset, and Node does not lead to it from the TLS one.
-  const accept = (socket) => broker.accept(socket, sockets.get(peerOf(socket)));
+  const options = { noDelay: true };
   const server = certificate
-    ? tls.createServer({ ...certificate, noDelay: true, handshakeTimeout: HANDSHAKE_WITHIN_MS })
-    : net.createServer({ noDelay: true });
-
-  server.on('connection', (socket) => {
-    const peer = peerOf(socket);
-    sockets.set(peer, socket);
-    socket.once('close', () => sockets.get(peer) === socket && sockets.delete(peer));
-  });
-  server.on(certificate ? 'secureConnection' : 'connection', accept);
-  server.on('tlsClientError', (_error, socket) => socket.destroy());
-
+    ? createSecureServer(tls, certificate, options)
+    : net.createServer(options);
+  const sockets = trackSockets(server);
+  server.on(certificate ? 'secureConnection' : 'connection', (socket) =>
+    broker.accept(socket, sockets.beneath(socket)),
+  );
   return {
     url: await listen(server, certificate ? 'mqtts' : 'mqtt', host, port),
     close() {
       const done = closed(server);
-      for (const socket of sockets.values()) socket.destroy();
+      sockets.destroyAll();
       return done;
     },
   };

@@ -1,20 +1,11 @@
 #!/usr/bin/env node
-import { Command } from 'commander';
-import { startStandIn } from './standIn/index.js';
+import { listenForStop } from './stopping.js';
 
-const program = new Command('smart-cable');
+// Before anything else loads, so that a signal during start-up also ends in a clean stop.
+const stopping = listenForStop();
 
-program
-  .command('stand-in')
-  .option('--port <port>', 'HTTP port', Number, 8080)
-  .option('--mqtt-port <port>', 'MQTT port', Number, 1883)
-  .option('--now <time>', 'where the clock starts')
-  .option('--web-dir <dir>', 'the web build')
-  .option('--json', 'print the addresses as JSON')
-  .action(async ({ json: _json, ...settings }) => {
-    const standIn = await startStandIn(settings);
-    console.log(JSON.stringify({ url: standIn.url, mqtt: standIn.mqttUrl }));
-    for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, standIn.stop);
-  });
+// A reader that has gone, as in `smart-cable list | head`, is no reason to crash.
+for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
 
-await program.parseAsync();
+const { runProgram } = await import('./program.js');
+await runProgram(stopping);

@@ -3,9 +3,12 @@ import { fileURLToPath } from 'node:url';
 /** What `startBackend` uses where its caller says nothing. */
 export const DEFAULTS = Object.freeze({
   host: '127.0.0.1',
+  // Where the API listens, if not on `host` with the broker.
+  httpHost: null,
   port: 8080,
   mqttPort: 1883,
-  // `{ cert, key }` puts both of those ports behind TLS.
+  // `{ cert, key }` puts both of those ports behind TLS. Where it has an emitter `renewals`, they
+  // take up its new `cert` and `key` at each event 'renewed'.
   tls: null,
   // A further listener without TLS, for plugs that have none.
   plainMqttPort: null,
@@ -24,6 +27,9 @@ export const DEFAULTS = Object.freeze({
 
   smtpUrl: null,
   mailFrom: 'Smart Cable <no-reply@localhost>',
+  supportEmail: null,
+  supportUrl: null,
+  privacyUrl: null,
   logLevel: 'info',
 });
 

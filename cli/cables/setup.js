@@ -1,0 +1,40 @@
+import { dialects } from '../../backend/mqtt/dialects/index.js';
+import { isLoopback, usualPorts } from '../addresses.js';
+
+const WHERE_TO_PASTE = {
+  tasmota: 'Paste this into the Console on the plug’s web page:',
+  shelly: 'Run these on the plug’s network, with its address in place of PLUG_ADDRESS:',
+};
+
+function portFor(tls, { mqttPort, plainMqttPort, tlsCert, behindProxy }) {
+  // With no certificate of its own, the backend's port lies behind the proxy's.
+  if (tls && behindProxy && !tlsCert) return usualPorts(true).mqttPort;
+  if (tls) return mqttPort ?? usualPorts(true).mqttPort;
+  if (plainMqttPort === undefined && tlsCert) {
+    throw new Error('A plug without TLS needs the --plain-mqtt-port that serve is given.');
+  }
+  return plainMqttPort ?? mqttPort ?? usualPorts(false).mqttPort;
+}
+
+/** Where a plug is to connect. Worked out before anything is stored, since it can be refused. */
+export function plugAddress(settings) {
+  const { host, tlsCert, behindProxy, tls = Boolean(tlsCert || behindProxy) } = settings;
+  if (['0.0.0.0', '::'].includes(host)) {
+    throw new Error(`A plug cannot connect to ${host}. Give this server's name as --host.`);
+  }
+  const port = settings.plugPort ?? portFor(tls, settings);
+  if (port === 0) throw new Error('A plug needs a fixed MQTT port, not 0.');
+  return { host, port, tls };
+}
+
+export const describeSetup = ({ kind, mqtt }, address) =>
+  [WHERE_TO_PASTE[kind], '', ...dialects[kind].setupLines({ mqtt, ...address })].join('\n');
+
+export const closingAdvice = ({ host, tls }) =>
+  [
+    'These lines hold the plug’s secret, which is not shown again.',
+    isLoopback(host) && `A real plug cannot reach ${host}: give this server's name as --host.`,
+    !isLoopback(host) && !tls && 'Without TLS, use them only on a network that you trust.',
+  ]
+    .filter(Boolean)
+    .join('\n');

@@ -1,0 +1,32 @@
+import { listCables } from '../../backend/models/cables.js';
+import { toIso } from '../../backend/time.js';
+import { withRegister } from '../cables/register.js';
+import { describeStore, requireStore } from '../storage.js';
+import { alignColumns, printJson } from '../text.js';
+
+const HEADINGS = ['PAIRING CODE', 'KIND', 'MQTT USER', 'STATE', 'LAST SEEN'];
+
+const describe = ({ pairingCode, kind, id, deviceKey, createdAt, lastSeenAt }) => ({
+  pairingCode,
+  kind,
+  username: id,
+  paired: deviceKey !== null,
+  createdAt: toIso(createdAt),
+  lastSeenAt: toIso(lastSeenAt),
+});
+
+const toRow = ({ pairingCode, kind, username, paired, lastSeenAt }) => [
+  pairingCode,
+  kind,
+  username,
+  paired ? 'paired' : 'free',
+  lastSeenAt ?? '-',
+];
+
+export async function run(settings) {
+  requireStore(settings);
+  const cables = (await withRegister(settings, ({ store }) => listCables(store.db))).map(describe);
+  if (settings.json) cables.forEach((cable) => printJson(cable));
+  else if (cables.length === 0) console.log(`There are no cables in ${describeStore(settings)}.`);
+  else console.log(alignColumns([HEADINGS, ...cables.map(toRow)]));
+}

@@ -1,0 +1,41 @@
+import { resolve } from 'node:path';
+import { startBackend } from '../../backend/index.js';
+import { createLog } from '../../backend/log.js';
+import { addressesOf } from '../addresses.js';
+import { isDemoFolder } from '../demo/folder.js';
+import { openCertificate } from '../serve/certificate.js';
+import { planListening } from '../serve/listening.js';
+import { summarise } from '../serve/summary.js';
+import { runUntilStopped } from '../stopping.js';
+import { isNewStore, namingStore } from '../storage.js';
+import { printJson } from '../text.js';
+
+function renewCertificate(tls, log) {
+  if (!tls) return log.info('There is no certificate to read again');
+  try {
+    tls.renew();
+    log.info({ validUntil: tls.validUntil }, 'The certificate was read again');
+  } catch (error) {
+    log.error({ reason: error.message }, 'The old certificate stays in use');
+  }
+}
+
+export async function run({ json, ...settings }, { stopping }) {
+  const listening = planListening(settings);
+  if (isDemoFolder(settings.dataDir)) {
+    const folder = resolve(settings.dataDir);
+    throw new Error(`${folder} is the demo's, whose password is public. Choose another --data.`);
+  }
+  const log = createLog(settings.logLevel);
+  const tls = settings.tlsCert ? openCertificate(settings) : null;
+  process.on('SIGHUP', () => renewCertificate(tls, log));
+
+  const isNew = isNewStore(settings);
+  const backend = await namingStore(settings, () =>
+    startBackend({ ...settings, ...listening, tls, log }),
+  );
+  await runUntilStopped(backend, stopping, () => {
+    if (json) printJson(addressesOf(backend));
+    (json ? console.error : console.log)(summarise({ backend, settings, tls, isNew }));
+  });
+}
