@@ -1,1 +1,72 @@
-export const DeviceDetailScreen = () => null;
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Timer from 'lucide-react-native/icons/timer';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../components/Button';
+import { DeviceSummary } from '../components/detail/DeviceSummary';
+import { DeviceWarnings } from '../components/detail/DeviceWarnings';
+import { Readings } from '../components/detail/Readings';
+import { DeviceActions } from '../components/DeviceActions';
+import { OfflineBanner } from '../components/OfflineBanner';
+import { CutoffForm } from '../components/relay/CutoffForm';
+import { EvenRow } from '../components/relay/EvenRow';
+import { RecentCommands } from '../components/relay/RecentCommands';
+import { RelayCard } from '../components/relay/RelayCard';
+import { Sheet } from '../components/relay/Sheet';
+import { Screen } from '../components/Screen';
+import { SensorCard } from '../components/SensorCard';
+import { useDeviceStatus, usePolledDevice } from '../hooks/useDevice';
+import { useRelay } from '../hooks/useRelay';
+import { colors } from '../utils/theme';
+
+export function DeviceDetailScreen({ navigation, route }) {
+  const { deviceId } = route.params;
+  const device = usePolledDevice(deviceId);
+  const status = useDeviceStatus(device);
+  const relay = useRelay(device, status);
+  const [sheetOpen, setSheetOpen] = useState(false);
+
+  return (
+    <>
+      <View style={styles.page} aria-hidden={sheetOpen} inert={sheetOpen}>
+        <Screen title={device.name} actions={<DeviceActions device={device} />}>
+          <OfflineBanner />
+          <DeviceSummary device={device} status={status} />
+          <DeviceWarnings warnings={device.warnings} />
+          <RelayCard device={device} status={status} relay={relay} />
+          <EvenRow>
+            <Button
+              label="Timed cut-off"
+              variant="tinted"
+              icon={Timer}
+              color={colors.caution}
+              disabled={Boolean(relay.obstacle)}
+              accessibilityHint={relay.obstacle ?? undefined}
+              onPress={() => setSheetOpen(true)}
+            />
+            <Button
+              label="Graphs"
+              variant="tinted"
+              icon={ChartLine}
+              onPress={() => navigation.navigate('Graphs', { deviceId })}
+            />
+          </EvenRow>
+          <Readings device={device} reading={status.reading} current={relay.current} />
+          <SensorCard device={device} />
+          <RecentCommands device={device} link={status.link} />
+        </Screen>
+      </View>
+      {sheetOpen ? (
+        <Sheet
+          title="Timed cut-off"
+          content={CutoffForm}
+          device={device}
+          relay={relay}
+          onClosed={() => setSheetOpen(false)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ page: { flex: 1 } });

@@ -2,6 +2,7 @@ import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { api } from '../api/base';
 import { createExchange } from '../api/client';
 import { clockSlice } from './clock';
+import { commandsSlice } from './commands/slice';
 import { connectivitySlice } from './connectivity';
 import { devicesSlice } from './devices';
 import { sessionSlice } from './session';
@@ -16,6 +17,7 @@ export function createStore() {
       connectivitySlice,
       clockSlice,
       devicesSlice,
+      commandsSlice,
       toastSlice,
     ),
     // The development checks walk the whole state on every tick of the clock.

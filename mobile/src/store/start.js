@@ -1,4 +1,6 @@
 import { api } from '../api/base';
+import { followCommands } from './commands/follow';
+import { tellOutcomes } from './commands/outcomes';
 import { onChange } from './onChange';
 import { keepSaving, readKept } from './persistence';
 import { appRestored, selectSignedIn } from './session';
@@ -12,6 +14,8 @@ export function startStore(store, push) {
 
   const stops = [
     watchPhone(store),
+    followCommands(store),
+    tellOutcomes(store),
     push.onMessage(({ title, body }) => store.dispatch(toastShown(`${title}: ${body}`))),
     onChange(store, selectSignedIn, (signedIn) => (signedIn ? push.register() : forgetReplies())),
     forgetReplies,

@@ -1,0 +1,55 @@
+import { MESSAGES } from '@smart-cable/contract';
+import { StyleSheet, View } from 'react-native';
+import { useClockText } from '../../hooks/useClockText';
+import { describePresence } from '../../utils/deviceStatus';
+import { colors, space, tabularDigits } from '../../utils/theme';
+import { formatAgo } from '../../utils/time';
+import { StatusPill } from '../StatusPill';
+import { Text } from '../Text';
+
+const ACCURACY = {
+  good: { label: 'Accuracy good', color: colors.good },
+  degraded: { label: MESSAGES.inaccurate, color: colors.caution },
+  unknown: { label: 'Accuracy unknown', color: colors.muted },
+};
+
+function presenceWordsOf(device, { reachable, presence }, nowMs) {
+  if (reachable) return 'Online';
+  // A phone that is out of touch cannot vouch for a device, however lately it was online.
+  if (presence === 'online') return `Last seen ${formatAgo(device.lastSeenAt, nowMs)}`;
+  return describePresence(device, nowMs);
+}
+
+function Age({ time }) {
+  return (
+    <Text variant="meta" style={tabularDigits}>
+      {useClockText((nowMs) => formatAgo(time, nowMs))}
+    </Text>
+  );
+}
+
+/** The description, whether the device is online, and how far its readings can be trusted. */
+export function DeviceSummary({ device, status }) {
+  const { reachable, accuracy } = status;
+  const presence = useClockText((nowMs) => presenceWordsOf(device, status, nowMs));
+
+  return (
+    <View style={styles.summary}>
+      {device.description ? <Text color={colors.muted}>{device.description}</Text> : null}
+      <View style={styles.pills}>
+        <StatusPill label={presence} color={reachable ? colors.good : colors.muted} />
+        <StatusPill
+          label={ACCURACY[accuracy].label}
+          color={reachable ? ACCURACY[accuracy].color : colors.muted}
+        />
+        {/* Beside the long badge the age would wrap and unwrap the row as it counts. */}
+        {reachable && accuracy !== 'degraded' ? <Age time={device.lastSeenAt} /> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { gap: 10 },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+});

@@ -1,0 +1,84 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useClockText } from '../../hooks/useClockText';
+import { readingStateOf } from '../../utils/deviceStatus';
+import { formatQuantity, QUANTITIES } from '../../utils/quantities';
+import { colors, size, space } from '../../utils/theme';
+import { formatAge, toMs } from '../../utils/time';
+import { Card } from '../Card';
+import { SectionLabel } from '../SectionLabel';
+import { Text } from '../Text';
+import { Figure } from './Figure';
+
+const FIELDS = ['activePowerW', 'voltageV', 'currentA', 'powerFactor', 'frequencyHz', 'energyKWh'];
+// These describe the load, so a reading from before a switch says nothing of them.
+const LOAD_FIELDS = ['activePowerW', 'currentA', 'powerFactor'];
+// At normal text size. It holds "128.402 kWh"; a longer figure puts its unit on a second line.
+const TILE_MIN_WIDTH = 108;
+const LIVE_LABEL = 'Live readings';
+
+function labelOf({ latest }, current, nowMs) {
+  if (!latest) return 'Readings · none yet';
+  if (current && readingStateOf({ latest }, nowMs) === 'live') return LIVE_LABEL;
+  return `Readings · ${formatAge(nowMs - toMs(latest.at))} old`;
+}
+
+function Tile({ field, value, live, style }) {
+  const { label, color } = QUANTITIES[field];
+  const measured = Number.isFinite(value);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}, ${measured ? formatQuantity(field, value) : 'not measured'}`}
+      style={[styles.tile, style]}
+    >
+      <Figure
+        field={field}
+        value={value}
+        color={live ? color : colors.muted}
+        style={styles.centred}
+      />
+      <Text variant="caps" style={[styles.centred, styles.caption]}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** The six tiles. They turn grey and tell their age once they are no longer live. */
+export function Readings({ device, reading, current }) {
+  const { width, fontScale } = useWindowDimensions();
+  const label = useClockText((nowMs) => labelOf(device, current, nowMs));
+  const room = Math.min(width, size.column) - 2 * space.lg;
+  const columns = Math.min(3, Math.max(1, Math.floor(room / (TILE_MIN_WIDTH * fontScale))));
+  const valueOf = (field) =>
+    reading === 'superseded' && LOAD_FIELDS.includes(field) ? null : device.latest?.[field];
+
+  return (
+    <>
+      <SectionLabel>{label}</SectionLabel>
+      <Card style={styles.card}>
+        {FIELDS.map((field, index) => (
+          <Tile
+            key={field}
+            field={field}
+            value={valueOf(field)}
+            live={label === LIVE_LABEL}
+            style={[
+              { width: `${Math.floor(1000 / columns) / 10}%` },
+              index % columns > 0 && styles.ruled,
+            ]}
+          />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 0, paddingVertical: space.sm },
+  tile: { gap: space.xs, paddingVertical: 10, paddingHorizontal: 2, justifyContent: 'center' },
+  ruled: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  centred: { textAlign: 'center' },
+  caption: { fontWeight: '600', letterSpacing: 0.4 },
+});

@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { shallowEqual, useSelector } from 'react-redux';
+import { useClockText } from '../../hooks/useClockText';
+import { selectNowMs } from '../../store/clock';
+import { progressOfCommand } from '../../utils/commandProgress';
+import { explanationOf, headlineOf, timingOf, titleOf } from '../../utils/commandWords';
+import { colors, space } from '../../utils/theme';
+import { Text } from '../Text';
+import { Step } from './Step';
+
+export function CommandRow({ command, link, ruled }) {
+  const progress = useSelector(
+    (state) => progressOfCommand(command, { nowMs: selectNowMs(state), link }),
+    shallowEqual,
+  );
+  const timing = useClockText((nowMs) => timingOf(progress, nowMs));
+  const reason = progress.phase === 'failed' ? explanationOf(progress) : null;
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={[headlineOf(progress), timing, reason].filter(Boolean).join(', ')}
+      style={[styles.row, ruled && styles.ruled]}
+    >
+      <View style={styles.heading}>
+        <Text variant="strong">{titleOf(progress)}</Text>
+        <Step phase={progress.phase} />
+      </View>
+      <Text variant="meta">{reason ? `${timing} · ${reason}` : timing}</Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 2, paddingVertical: space.md },
+  ruled: { borderTopWidth: 1, borderTopColor: colors.border },
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+});

@@ -1,0 +1,90 @@
+import { MINUTE_MS } from '@smart-cable/contract';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useClockText } from '../../hooks/useClockText';
+import { describePlan, fieldsOf, readDuration } from '../../utils/cutoffForm';
+import { colors, space } from '../../utils/theme';
+import { formatDuration } from '../../utils/time';
+import { Button } from '../Button';
+import { Chip, ChipGroup } from '../Chip';
+import { FieldError } from '../FieldError';
+import { Text } from '../Text';
+import { TextBox } from '../TextBox';
+import { EvenRow } from './EvenRow';
+import { SheetInput } from './SheetInput';
+
+const PRESETS_MIN = [1, 5, 30, 60, 8 * 60];
+const FIRST_CHOICE_MIN = 30;
+
+function NumberBox({ label, ...props }) {
+  return (
+    <TextBox
+      as={SheetInput}
+      label={label}
+      hideLabel
+      inputMode="numeric"
+      placeholder="0"
+      selectTextOnFocus
+      trailing={
+        <Text variant="meta" aria-hidden style={styles.unit}>
+          {label.toLowerCase()}
+        </Text>
+      }
+      {...props}
+    />
+  );
+}
+
+/** Presets, hours and minutes, and when power will be back. */
+export function CutoffForm({ device, relay, close }) {
+  const [fields, setFields] = useState(fieldsOf(FIRST_CHOICE_MIN));
+  // The button can be pressed again while the sheet slides away.
+  const [sent, setSent] = useState(false);
+  const { durationMin, error } = readDuration(fields);
+  const plan = useClockText(
+    (nowMs) => durationMin && describePlan(device, nowMs + durationMin * MINUTE_MS, nowMs),
+  );
+  // The words stay as they were confirmed, or their change would resize the closing sheet.
+  const words = sent || (relay.whyNot ?? plan);
+  const edit = (name) => (text) => setFields((before) => ({ ...before, [name]: text }));
+
+  function confirm() {
+    setSent(plan);
+    relay.send({ type: 'timed_cutoff', durationMin });
+    close();
+  }
+
+  return (
+    <>
+      <ChipGroup label="Duration">
+        {PRESETS_MIN.map((presetMin) => (
+          <Chip
+            key={presetMin}
+            label={formatDuration(presetMin)}
+            selected={presetMin === durationMin}
+            onPress={() => setFields(fieldsOf(presetMin))}
+          />
+        ))}
+      </ChipGroup>
+      <EvenRow>
+        <NumberBox label="Hours" value={fields.hours} onChangeText={edit('hours')} />
+        <NumberBox label="Minutes" value={fields.minutes} onChangeText={edit('minutes')} />
+      </EvenRow>
+      <View style={styles.note}>
+        <FieldError message={error} />
+        {words ? <Text color={colors.muted}>{words}</Text> : null}
+      </View>
+      <Button
+        label={error ? 'Cut power' : `Cut power for ${formatDuration(durationMin)}`}
+        disabled={Boolean(error || relay.whyNot || sent)}
+        onPress={confirm}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  unit: { paddingRight: space.md },
+  // Two lines, so that the sheet keeps its height while a number is being retyped.
+  note: { minHeight: 40 },
+});

@@ -1,0 +1,20 @@
+import { colors } from '../../utils/theme';
+import { Button } from '../Button';
+import { EvenRow } from './EvenRow';
+
+/** On and off as two buttons, for when a toggle cannot say what the owner means. */
+export function SideButtons({ relay, onLabel, offLabel, offColor }) {
+  const propsFor = (type) => ({
+    variant: 'tinted',
+    disabled: Boolean(relay.whyNot),
+    accessibilityHint: relay.whyNot ?? undefined,
+    onPress: () => relay.send({ type }),
+  });
+
+  return (
+    <EvenRow>
+      <Button label={onLabel} color={colors.good} {...propsFor('relay_on')} />
+      <Button label={offLabel} color={offColor} {...propsFor('relay_off')} />
+    </EvenRow>
+  );
+}

@@ -1,0 +1,3 @@
+import { SECOND_MS } from '@smart-cable/contract';
+
+export const pauseBeforeRetry = () => new Promise((resolve) => setTimeout(resolve, SECOND_MS));

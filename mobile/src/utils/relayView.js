@@ -1,0 +1,49 @@
+import { isUnfinished } from '@smart-cable/contract';
+import { isWaiting, sideWantedBy } from './commandProgress';
+import { toMs } from './time';
+
+function obstacleOf({ link, presence }) {
+  if (link === 'no_internet') return 'Switching needs an internet connection.';
+  if (link === 'no_backend') return 'Switching needs the server to answer.';
+  if (presence === 'unknown') return 'Checking whether the device is online…';
+  return presence === 'online' ? null : 'Switching needs the device to be online.';
+}
+
+/** A command went unanswered, and the device has not been heard from since. */
+function isSilentSince({ lastSeenAt }, progress) {
+  if (progress?.phase === 'unsure') return true;
+  return progress?.phase === 'timed_out' && !(toMs(lastSeenAt) > progress.updatedMs);
+}
+
+function isWorthRetrying({ relayState, cutoff, warnings }, progress) {
+  const { phase, type, origin, errorCode } = progress;
+  if (phase === 'refused' || phase === 'lost') return true;
+  if (origin !== 'user' || errorCode === 'firmware_too_old') return false;
+  if (phase !== 'failed' && phase !== 'timed_out') return false;
+  // A cut-off that timed out still stands, and sending it again would move its end.
+  if (type === 'timed_cutoff') return phase === 'failed';
+  const timerLeft = Boolean(cutoff) || warnings.includes('timer_not_cleared');
+  return relayState !== sideWantedBy(progress) || timerLeft;
+}
+
+/** What the relay card may say and offer, from a device, its status and its newest command. */
+export function relayViewOf(device, status, progress) {
+  // The backend's own restore neither moves the toggle nor keeps the owner from taking over.
+  const busy = isWaiting(progress?.phase) && progress.origin === 'user';
+  const accepted = busy && isUnfinished({ status: progress.phase });
+  const side = accepted ? sideWantedBy(progress) : device.relayState;
+  const obstacle = obstacleOf(status);
+  const whyNot = obstacle ?? (busy ? 'Switching waits until this command has ended.' : null);
+  const cuttingOff = accepted && progress.type === 'timed_cutoff';
+
+  return {
+    busy,
+    side,
+    turning: side !== device.relayState,
+    current: status.reachable && progress?.phase !== 'checking' && !isSilentSince(device, progress),
+    obstacle,
+    whyNot,
+    showsCutoff: Boolean(status.cutoffState) && !(cuttingOff && device.relayState !== 'off'),
+    offersRetry: !whyNot && Boolean(progress) && isWorthRetrying(device, progress),
+  };
+}
