@@ -36,11 +36,15 @@ function addCommand(program, [name, { summary, argument, settings, load }], stop
     const environment = readEnvironment(everySetting);
     const values = resolveSettings(settings, (setting) => typed[flagOf(setting)], environment);
     const { run } = await load();
+    stopping.throwIfAborted();
     await run(values, { argument: command.args[0], stopping });
   });
 }
 
-export async function runProgram(stopping) {
+export async function runProgram(args, stopping) {
+  // A reader that has gone, as in `smart-cable list | head`, is no reason to crash.
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => {});
+
   const program = new Command('smart-cable')
     .description(description)
     .version(version)
@@ -49,7 +53,7 @@ export async function runProgram(stopping) {
   for (const entry of Object.entries(COMMANDS)) addCommand(program, entry, stopping);
 
   try {
-    await program.parseAsync();
+    await program.parseAsync(args, { from: 'user' });
   } catch (error) {
     if (stopping.aborted && error.name === 'AbortError') return;
     console.error(`error: ${oneLine(error.message)}`);

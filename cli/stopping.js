@@ -1,16 +1,26 @@
 import { once } from 'node:events';
 
 const PATIENCE_MS = 30_000;
+const PARENT_CHECK_MS = 200;
 
 function giveUp() {
   console.error('error: The work under way did not finish in time, and was left.');
   process.exit(1);
 }
 
+/** npm hands a signal only to the shell between us, and Debian's dies without passing it on. */
+function stopWithNpm(stop) {
+  if (!['start', 'npx'].includes(process.env.npm_lifecycle_event)) return;
+  const shell = process.ppid;
+  setInterval(() => process.ppid === shell || stop(), PARENT_CHECK_MS).unref();
+}
+
 /** Aborts at SIGINT or SIGTERM. Repeats are ignored, because npm doubles every Ctrl-C. */
 export function listenForStop() {
   const controller = new AbortController();
-  for (const name of ['SIGINT', 'SIGTERM']) process.on(name, () => controller.abort());
+  const stop = () => controller.abort();
+  for (const name of ['SIGINT', 'SIGTERM']) process.on(name, stop);
+  stopWithNpm(stop);
   controller.signal.addEventListener('abort', () => setTimeout(giveUp, PATIENCE_MS).unref());
   return controller.signal;
 }
