@@ -142,6 +142,10 @@ test("a typing mistake in the plug's console fails nothing", () => {
 });
 
 test('a plug with no relay refuses to switch', () => {
-  const report = after({ type: 'switch', to: 'on' }).stat('RESULT', { Command: 'Error' });
-  assert.deepEqual(report, { refusal: 'refused_by_device' });
+  const answer = (body) => after({ type: 'switch', to: 'on' }).stat('RESULT', body);
+  const refused = { refusal: 'refused_by_device' };
+  assert.deepEqual(answer({ Command: 'Error' }), refused);
+  assert.deepEqual(answer({ Command: 'Error', Input: 'POWER 1' }), refused);
+  assert.deepEqual(answer({ ...UNKNOWN, Input: 'POWER 1' }), refused);
+  assert.equal(answer({ Command: 'Error', Input: 'STATUS 12' }), null);
 });

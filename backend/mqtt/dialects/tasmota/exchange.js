@@ -21,6 +21,9 @@ const COMMANDS = {
 };
 const TIMER_ORDERS = ['cutOff', 'askTimer', 'clearTimer'];
 
+/** Newer firmware repeats the command that it could not run; older firmware leaves it open. */
+const mayEcho = (input, command) => typeof input !== 'string' || command.test(input);
+
 function describeTimers(timers) {
   if (timers === 'Done' || timers === 'Empty') return { timer: 'clear' };
   if (!Array.isArray(timers) || !timers.every((each) => typeof each?.Command === 'string')) {
@@ -62,10 +65,10 @@ export function createExchange(topic) {
     return awaited.includes('cutOff') ? { followUp: write({ type: 'askTimer' }) } : report;
   }
 
-  /** Of all that we send, only TimedPower can be unknown. Newer firmware echoes the input. */
+  /** Of all that we send, a full build can lack only TimedPower. */
   function commandUnknown(input) {
+    if (!mayEcho(input, /^TimedPower/i)) return commandFailed(input);
     if (awaited.length === 0) return null;
-    if (typeof input === 'string' && !/^TimedPower/i.test(input)) return null;
     if (!awaited.includes('cutOff')) {
       awaited.shift();
       return { timer: 'clear' };
@@ -75,8 +78,8 @@ export function createExchange(topic) {
     return { timer: 'clear', refusal: 'firmware_too_old', advice: ADVICE.upgrade };
   }
 
-  function commandFailed() {
-    if (!switching) return null;
+  function commandFailed(input) {
+    if (!switching || !mayEcho(input, /^(?:Timed)?Power1? /i)) return null;
     switching = false;
     return { refusal: 'refused_by_device' };
   }

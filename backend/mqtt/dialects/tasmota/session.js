@@ -59,7 +59,7 @@ export function openSession({ topic: own }) {
 
   function readReply(body, announcesBoot) {
     if (body.Command === 'Unknown') return exchange.commandUnknown(body.Input);
-    if (body.Command === 'Error') return exchange.commandFailed();
+    if (body.Command === 'Error') return exchange.commandFailed(body.Input);
     const timers = body.TimedPower ?? body.TimedPower1;
     if (timers !== undefined) return exchange.timersListed(timers);
     // The state after a boot, and a copy of STATE, look like results but answer no order.
