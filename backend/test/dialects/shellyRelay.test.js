@@ -102,6 +102,13 @@ test('an output that is announced late does not undo a newer switch', () => {
   assert.equal(plug.answer(followUp[0], { result: { 'switch:0': { output: true } } }).relay, 'on');
 });
 
+test('a button press that is announced late does not undo a newer switch either', () => {
+  const plug = openShelly();
+  plug.notifyFull({ 'switch:0': { output: false } });
+  assert.equal(carryOut(plug, OFF, { output: false }).result, true);
+  assert.equal(plug.notify({ 'switch:0': { output: true, source: 'button' } }).relay, undefined);
+});
+
 test('the version comes from the device info', () => {
   const plug = openShelly();
   const request = plug.write({ type: 'describe' })[1];

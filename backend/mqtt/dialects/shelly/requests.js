@@ -23,15 +23,15 @@ const CALLS = {
   clearTimer: ({ relay }) => [relay === 'on' || relay === 'off' ? set(relay) : ['state', STATUS]],
 };
 
-/** Numbers our requests and remembers what each was for. */
-export function createRequests(prefix) {
+/** Numbers our requests, and remembers what each was for and what `heldOutput()` was then. */
+export function createRequests(prefix, heldOutput) {
   const awaited = new Map();
   let lastId = 0;
   let switchings = 0;
 
   function ask([purpose, method, params, wanted]) {
     lastId += 1;
-    awaited.set(lastId, { purpose, wanted, switchings });
+    awaited.set(lastId, { purpose, wanted, switchings, held: heldOutput() });
     awaited.delete(lastId - AWAITED_MAX);
     const payload = JSON.stringify({ id: lastId, src: `${prefix}/cloud`, method, params });
     return { topic: `${prefix}/rpc`, payload };

@@ -12,9 +12,9 @@ const UNAUTHORISED = 401;
 
 export function openSession({ topic: prefix }) {
   const own = `${prefix}/`;
-  const requests = createRequests(prefix);
   const sensors = createSensors();
   const status = createStatus(sensors);
+  const requests = createRequests(prefix, status.output);
   let newest = { ts: -Infinity, payload: '' };
 
   function readComponentList({ components, offset, total }) {
@@ -44,8 +44,10 @@ export function openSession({ topic: prefix }) {
         ...(error.code === UNAUTHORISED && { advice: ADVICE.password }),
       };
     }
-    if (purpose === 'set')
+    if (purpose === 'set') {
+      status.compareBefore(result?.was_on, request.held);
       return overtaken ? null : { followUp: [requests.ask(readResult(wanted))] };
+    }
     if (!isObject(result)) return MALFORMED;
     if (purpose === 'result') return readSwitchResult(result, request);
     if (purpose === 'components') return readComponentList(result);

@@ -63,5 +63,10 @@ export function createStatus(sensors) {
     return report;
   }
 
-  return { read };
+  /** Switch.Set tells the state before it. If we held another, a switch is still unannounced. */
+  function compareBefore(wasOn, held) {
+    if (held !== undefined && wasOn === !held) announcesLate = true;
+  }
+
+  return { read, compareBefore, output: () => output };
 }
