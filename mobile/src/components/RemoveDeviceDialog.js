@@ -1,13 +1,11 @@
 import { useRef } from 'react';
 import { useRemoveDeviceMutation } from '../api/devices';
-import { useToast } from '../hooks/useToast';
 import { Dialog } from './Dialog';
 import { LoadLeftOff } from './LoadLeftOff';
 import { NeedsInternet } from './NeedsInternet';
 
 /** The device's screens close by themselves once it has left the store. */
 export function RemoveDeviceDialog({ device, visible, onClose }) {
-  const toast = useToast();
   const [removeDevice, { isLoading, error, reset }] = useRemoveDeviceMutation();
   // `isLoading` lags a render behind, which is long enough for the second half of a double tap.
   const removing = useRef(false);
@@ -15,9 +13,8 @@ export function RemoveDeviceDialog({ device, visible, onClose }) {
   async function remove() {
     if (removing.current || !visible) return;
     removing.current = true;
-    const outcome = await removeDevice(device.id);
+    await removeDevice(device.id);
     removing.current = false;
-    if (!outcome.error) toast(`${device.name} was removed`);
   }
 
   return (

@@ -8,6 +8,7 @@ import { useSelector } from 'react-redux';
 import { useAddDeviceMutation } from '../api/devices';
 import { CodeTab } from '../components/addDevice/CodeTab';
 import { ScanTab } from '../components/addDevice/ScanTab';
+import { HeaderBar } from '../components/HeaderBar';
 import { LeaveGuard } from '../components/LeaveGuard';
 import { Screen } from '../components/Screen';
 import { useCameraAccess } from '../hooks/useCameraAccess';
@@ -17,17 +18,14 @@ import { colors, size, space } from '../utils/theme';
 
 const Tabs = createBottomTabNavigator();
 
-const TITLE = 'Add device';
-
 const tab = (title, Icon) => ({
   title,
   tabBarAccessibilityLabel: title,
   tabBarIcon: ({ color }) => <Icon size={22} color={color} />,
 });
 
-// Each tab draws the bar itself, because keyboard avoidance measures from the top of the window.
 const tabLayout = ({ children }) => (
-  <Screen inTabs title={TITLE} contentStyle={{ gap: space.lg }}>
+  <Screen inTabs contentStyle={{ gap: space.lg }}>
     {children}
   </Screen>
 );
@@ -61,31 +59,32 @@ export function AddDeviceScreen({ navigation }) {
     showForm();
   }
 
-  if (!camera.known) return <Screen title={TITLE} />;
-
   return (
     <>
-      <Tabs.Navigator
-        // Nobody is asked for the camera before choosing Scan.
-        initialRouteName={camera.granted ? 'Scan' : 'EnterCode'}
-        backBehavior="none"
-        screenLayout={tabLayout}
-        screenOptions={{
-          headerShown: false,
-          tabBarHideOnKeyboard: true,
-          tabBarInactiveTintColor: colors.muted,
-          tabBarLabelPosition: 'below-icon',
-          tabBarLabelStyle: { fontSize: 12 },
-          tabBarStyle: { height: size.bar + space.xs + insets.bottom },
-        }}
-      >
-        <Tabs.Screen name="Scan" options={tab('Scan', ScanQrCode)}>
-          {() => <ScanTab camera={camera} onCode={takeCode} onRefused={showForm} />}
-        </Tabs.Screen>
-        <Tabs.Screen name="EnterCode" options={tab('Enter code', Keyboard)}>
-          {() => <CodeTab form={form} scannedCode={scannedCode} cameraRefused={camera.refused} />}
-        </Tabs.Screen>
-      </Tabs.Navigator>
+      <HeaderBar title="Add device" />
+      {camera.known && (
+        <Tabs.Navigator
+          // Nobody is asked for the camera before choosing Scan.
+          initialRouteName={camera.granted ? 'Scan' : 'EnterCode'}
+          backBehavior="none"
+          screenLayout={tabLayout}
+          screenOptions={{
+            headerShown: false,
+            tabBarHideOnKeyboard: true,
+            tabBarInactiveTintColor: colors.muted,
+            tabBarLabelPosition: 'below-icon',
+            tabBarLabelStyle: { fontSize: 12 },
+            tabBarStyle: { height: size.bar + space.xs + insets.bottom },
+          }}
+        >
+          <Tabs.Screen name="Scan" options={tab('Scan', ScanQrCode)}>
+            {() => <ScanTab camera={camera} onCode={takeCode} onRefused={showForm} />}
+          </Tabs.Screen>
+          <Tabs.Screen name="EnterCode" options={tab('Enter code', Keyboard)}>
+            {() => <CodeTab form={form} scannedCode={scannedCode} cameraRefused={camera.refused} />}
+          </Tabs.Screen>
+        </Tabs.Navigator>
+      )}
       <LeaveGuard
         form={form}
         saved={Boolean(added)}
