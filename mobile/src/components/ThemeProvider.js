@@ -1,5 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
-import { MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { PaperProvider } from 'react-native-paper';
+// Paper's Babel plugin has no path for these two, and would bundle the whole library for them.
+import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper/lib/module/styles/themes';
 import { useSelector } from 'react-redux';
 import { PaletteContext } from '../hooks/usePalette';
 import { selectRestored, selectSignedIn } from '../store/session';
