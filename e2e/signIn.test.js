@@ -46,6 +46,10 @@ test('the keyboard alone signs in, and Sign Up opens the privacy policy', async 
   await policy.getByRole('heading', { name: /privacy/i, level: 1 }).waitFor();
   await policy.close();
 
+  await page.getByRole('checkbox').press('Space');
+  await page.getByRole('checkbox', { checked: true }).press('Space');
+  await page.getByRole('checkbox', { checked: false }).waitFor();
+
   await button(page, 'Sign in').tap();
   await field(page, 'E-mail').fill(owner.email);
   await page.keyboard.press('Enter');

@@ -1,9 +1,25 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { PASSWORD } from '../../testing/api';
-import { fill, findCard, launchApp, tap } from './support/app';
+import { eventually } from '../../testing/eventually';
+import * as quantities from '../src/utils/quantities';
+import { fill, findCard, launchApp, openDevice, seeScreen, tap } from './support/app';
 import { setUpBackend } from './support/backend';
+import { phone } from './support/phone';
 
 const backend = setUpBackend();
+
+const onCard = async (name, text) => within(await findCard(name)).findByText(text);
+const listPolls = () => phone.requests.filter((request) => request === 'GET /devices').length;
+const pullToRefresh = () =>
+  act(() => screen.getByTestId('device-list').props.refreshControl.props.onRefresh());
+
+async function launchWithHeater(traits) {
+  const owner = await backend.signUp();
+  const heater = await backend.addDevice(owner, { name: 'Heater', loadW: 1240, ...traits });
+  await launchApp(backend, owner);
+  await screen.findByText('1 of 1 online · 1240 W now');
+  return { owner, heater };
+}
 
 test('acceptance check 1: a new account sees the empty state and the Add button', async () => {
   await launchApp(backend);
@@ -15,12 +31,83 @@ test('acceptance check 1: a new account sees the empty state and the Add button'
   await tap('Create account');
 
   expect(await screen.findByText('No devices yet. Add your first device')).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Add device' })).toBeEnabled();
+  await tap('Add device');
+  await seeScreen('Add device');
 });
 
-test('a card shows name, presence, power and relay', async () => {
-  const owner = await backend.signUp();
-  await backend.addDevice(owner, { name: 'Kitchen heater', loadW: 1240 });
-  await launchApp(backend, owner);
-  expect(await findCard('Kitchen heater')).toHaveTextContent(/1240 WOnline · .*On$/);
+test('each card shows its own state, and the total counts only live readings', async () => {
+  const { owner } = await launchWithHeater();
+  await backend.addDevice(owner, { name: 'Desk', loadW: 82 });
+  const freezer = await backend.addDevice(owner, { name: 'Freezer', loadW: 86 });
+  await backend.addDevice(owner, { name: 'In its box', simulated: false });
+  await backend.setCable(freezer, { behaviour: 'offline' });
+  await backend.advanceClock(185);
+  await pullToRefresh();
+
+  await screen.findByText('2 of 4 online · 1322 W now');
+  expect(await findCard('Heater')).toHaveTextContent(/^Heater1240 WOnline · .+On$/);
+  expect(await findCard('Freezer')).toHaveTextContent('Freezer86 WOffline, last seen 3 min agoOn');
+  expect(await findCard('In its box')).toHaveTextContent(/—Offline, never seenRelay unknown$/);
+});
+
+test('the list polls by itself, and an unchanged figure is not rendered again', async () => {
+  const { owner, heater } = await launchWithHeater();
+  await backend.addDevice(owner, { name: 'Desk', loadW: 82 });
+  await pullToRefresh();
+  await onCard('Desk', '82 W');
+
+  const formatted = jest.spyOn(quantities, 'formatQuantity');
+  await backend.setCable(heater, { loadW: 900 });
+  await backend.advanceClock(31);
+  await onCard('Heater', '900 W');
+
+  const renderedWatts = formatted.mock.calls.map(([, watts]) => watts);
+  expect(renderedWatts).toContain(900);
+  expect(renderedWatts).not.toContain(82);
+  formatted.mockRestore();
+});
+
+test('a card shows a command under way, then the state that the cable last reported', async () => {
+  const { owner, heater } = await launchWithHeater({ behaviour: 'never_confirm' });
+  await owner.post(`/devices/${heater.id}/commands`, { type: 'relay_off' });
+  await pullToRefresh();
+  await onCard('Heater', 'Turning off…');
+
+  await backend.advanceClock(31);
+  await pullToRefresh();
+  await onCard('Heater', 'On');
+});
+
+test('a countdown is right on a phone whose clock is wrong, and never ends in On', async () => {
+  phone.moveClock(-3 * 60 * 60 * 1000);
+  const { owner, heater } = await launchWithHeater();
+  await owner.post(`/devices/${heater.id}/commands`, { type: 'timed_cutoff', durationMin: 30 });
+  await eventually(async () => expect((await owner.device(heater.id)).relayState).toBe('off'));
+  await pullToRefresh();
+  await onCard('Heater', /^Off · (30:00|29:\d\d)$/);
+
+  phone.setNetwork(false);
+  phone.moveClock(31 * 60 * 1000);
+  await onCard('Heater', 'Restore pending');
+});
+
+test('a slow list reply does not bring back a device that was removed since', async () => {
+  const { owner, heater } = await launchWithHeater();
+  const slowList = phone.holdReply(/^GET \/devices$/);
+  phone.glanceAway();
+  await slowList.arrived;
+  await openDevice(heater);
+  await owner.delete(`/devices/${heater.id}`);
+  phone.glanceAway();
+  await screen.findByText('Heater was removed');
+
+  const before = listPolls();
+  slowList.release();
+  const nextList = phone.holdReply(/^GET \/devices$/);
+  await waitFor(() => {
+    phone.glanceAway();
+    expect(listPolls()).toBeGreaterThan(before);
+  });
+  expect(screen.getByText('No devices yet. Add your first device')).toBeOnTheScreen();
+  nextList.release();
 });

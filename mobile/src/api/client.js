@@ -10,6 +10,8 @@ const serverTimeOf = (response) => Date.parse(response.headers[SERVER_TIME_HEADE
 
 function outcomeOf(response, reply) {
   if (response.status >= 300) return { error: refusalOf(response) };
+  // A captive portal says 200 to anything, and that must not count as done.
+  if (!serverTimeOf(response)) return { error: BAD_REPLY };
   if (!reply) return { data: null };
   const parsed = reply.safeParse(response.data);
   return parsed.success ? { data: parsed.data } : { error: BAD_REPLY };
@@ -27,14 +29,16 @@ export function createExchange(store) {
     const { reply, body, timeoutMs = REQUEST_TIMEOUT_MS, ...config } = request;
     const baseURL = `${store.getState().session.backendUrl}${API_PREFIX}`;
     const askedAt = { wallMs: Date.now(), steadyMs: performance.now() };
+    const { absences } = store.getState().connectivity;
 
     let response;
     try {
       response = await http({ baseURL, data: body, timeout: timeoutMs, ...config });
     } catch (failure) {
       if (failure.refusal) return { error: failure.refusal };
-      // A request that the app gave up itself says nothing of the backend.
-      if (!config.signal?.aborted) store.dispatch(backendSilent());
+      // The backend is not to blame if the app gave up, or lost its sockets in the background.
+      const wasAway = store.getState().connectivity.absences !== absences;
+      if (!wasAway && !config.signal?.aborted) store.dispatch(backendSilent());
       return { error: NO_CONNECTION };
     }
 

@@ -1,7 +1,7 @@
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../hooks/usePalette';
-import { column, space } from '../utils/theme';
+import { column, size, space } from '../utils/theme';
 import { HeaderBar } from './HeaderBar';
 
 /**
@@ -22,6 +22,7 @@ export function Screen({ title, actions, inTabs = false, contentStyle, children,
     <KeyboardAvoidingView
       behavior="padding"
       enabled={Platform.OS === 'android'}
+      keyboardVerticalOffset={inTabs ? insets.top + size.bar : 0}
       style={[styles.fill, { backgroundColor: palette.page }]}
     >
       {title ? <HeaderBar title={title} actions={actions} /> : null}

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { usePalette } from '../hooks/usePalette';
 import { selectBackendUrl, selectRestored, selectSignedIn } from '../store/session';
+import { BROWSER_HISTORY } from './browserHistory';
 import { DEVICE_SCREENS, SIGNED_IN_SCREENS, SIGNED_OUT_SCREENS } from './screens';
 import { WhileDeviceExists } from './WhileDeviceExists';
 
@@ -39,6 +40,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer
       theme={theme}
+      linking={BROWSER_HISTORY}
       documentTitle={{ enabled: false }}
       onReady={SplashScreen.hide}
     >

@@ -3,6 +3,7 @@ import { useSignUpMutation } from '../api/auth';
 import { AuthScreen } from '../components/AuthScreen';
 import { Button } from '../components/Button';
 import { EmailField, PASSWORD_RULE, PasswordField, SubmitButton } from '../components/Form';
+import { LeaveGuard } from '../components/LeaveGuard';
 import { LinkLine } from '../components/LinkLine';
 import { TickField } from '../components/TickField';
 import { useBackendPage } from '../hooks/useBackendPage';
@@ -57,6 +58,7 @@ export function SignUpScreen({ navigation, route }) {
         label="Sign in"
         onPress={() => navigation.popTo('SignIn')}
       />
+      <LeaveGuard form={form} />
     </AuthScreen>
   );
 }

@@ -10,7 +10,7 @@ const cacheSchema = z.object({
   userId: z.string(),
   cachedAt: z.iso.datetime(),
   clockOffsetMs: z.number(),
-  devices: z.array(deviceSchema),
+  devices: z.array(z.object({ cachedAt: z.iso.datetime(), device: deviceSchema })),
 });
 
 /** Null if there is none. Rejects if it is damaged or of another format. */

@@ -1,25 +1,27 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** `link` is 'online', 'no_internet' (the phone has no network) or 'no_backend' (no answer). */
+/**
+ * `link` is 'online', 'connecting' (no word from the backend yet), 'no_internet' (the phone has no
+ * network) or 'no_backend' (no answer). `absences` counts the trips to the background.
+ */
 export const connectivitySlice = createSlice({
   name: 'connectivity',
-  initialState: { link: 'online', hasNetwork: true, foreground: true },
+  initialState: { link: 'connecting', hasNetwork: true, foreground: true, absences: 0 },
   reducers: {
     networkChanged(state, { payload: hasNetwork }) {
-      if (hasNetwork === state.hasNetwork) return;
       state.hasNetwork = hasNetwork;
-      state.link = hasNetwork ? 'online' : 'no_internet';
+      state.link = hasNetwork ? 'connecting' : 'no_internet';
     },
     // An answer outranks the phone's opinion: a backend on loopback needs no network.
     backendAnswered(state) {
       state.link = 'online';
     },
     backendSilent(state) {
-      // The system cuts the sockets of an app in the background; that is not the backend's fault.
-      if (state.foreground) state.link = state.hasNetwork ? 'no_backend' : 'no_internet';
+      state.link = state.hasNetwork ? 'no_backend' : 'no_internet';
     },
     foregroundChanged(state, { payload: foreground }) {
       state.foreground = foreground;
+      if (!foreground) state.absences += 1;
     },
   },
   selectors: {

@@ -13,7 +13,7 @@ const { listDevices, getDevice, addDevice, editDevice, removeDevice } = devicesA
  */
 const initialState = { listed: false, ids: [], byId: {}, stamps: {} };
 
-/** A request made after the last word arrived is newer; if they overlapped, the backend's clock tells. */
+/** A request made after the last word arrived is newer. Of two that overlapped, the later read. */
 function isNewer(state, id, reply, command) {
   const stamp = state.stamps[id];
   if (!stamp || reply.askedMs > stamp.answeredMs) return true;
@@ -85,8 +85,9 @@ export const devicesSlice = createSlice({
       .addCase(appRestored, (state, { payload: { cache } }) => {
         if (!cache) return;
         state.listed = true;
-        state.ids = cache.devices.map(({ id }) => id);
-        state.byId = Object.fromEntries(cache.devices.map((device) => [device.id, device]));
+        for (const { cachedAt, device } of cache.devices) {
+          put(state, device, { serverMs: toMs(cachedAt), answeredMs: -Infinity });
+        }
       })
       .addMatcher(isAnyOf(sessionEnded, backendChosen), () => initialState)
       .addMatcher(listDevices.matchFulfilled, (state, { payload, meta }) =>

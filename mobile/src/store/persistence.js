@@ -2,6 +2,7 @@ import { builtInBackend } from '../config/backend';
 import { readChosenBackend, writeChosenBackend } from '../services/backendChoice';
 import { clearCache, readCache, writeCache } from '../services/deviceCache';
 import { clearSession, readSession, writeSession } from '../services/savedSession';
+import { toIso } from '../utils/time';
 import { selectNowMs } from './clock';
 import { selectDevicesById, selectListed } from './devices';
 import { onChange } from './onChange';
@@ -21,6 +22,7 @@ export async function readKept() {
   const session = savedSession?.backendUrl === backendUrl ? savedSession : null;
   const cache = session && savedCache?.userId === session.user.id ? savedCache : null;
   if (!cache) await orNull(clearCache());
+  if (savedSession && !session) await orNull(clearSession());
   return { backendUrl, session, cache };
 }
 
@@ -30,11 +32,12 @@ function saveSession({ session: { backendUrl, user, tokens } }) {
 
 function saveDevices(state) {
   if (!selectListed(state)) return clearCache();
+  const { ids, byId, stamps } = state.devices;
   return writeCache({
     userId: state.session.user.id,
-    cachedAt: new Date(selectNowMs(state)).toISOString(),
+    cachedAt: toIso(selectNowMs(state)),
     clockOffsetMs: state.clock.offsetMs,
-    devices: state.devices.ids.map((id) => state.devices.byId[id]),
+    devices: ids.map((id) => ({ cachedAt: toIso(stamps[id].serverMs), device: byId[id] })),
   });
 }
 

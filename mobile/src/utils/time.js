@@ -13,6 +13,8 @@ const twoDigits = (number) => String(number).padStart(2, '0');
 
 export const toMs = (iso) => (iso ? Date.parse(iso) : null);
 
+export const toIso = (timeMs) => new Date(timeMs).toISOString();
+
 /** A span in its largest whole unit: "4 s", "3 min", "2 h", "5 d". */
 export function formatAge(ageMs) {
   const unit = AGE_UNITS.find(({ unitMs }) => ageMs >= unitMs);

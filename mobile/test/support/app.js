@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { PASSWORD } from '../../../testing/api';
 import App from '../../App';
 import { writeChosenBackend } from '../../src/services/backendChoice';
 import { writeSession } from '../../src/services/savedSession';
@@ -35,4 +36,10 @@ export const findCard = (name) => screen.findByRole('button', { name });
 export async function openDevice({ name }) {
   fireEvent.press(await findCard(name));
   await seeScreen(name);
+}
+
+export async function signIn({ email, password = PASSWORD }) {
+  await fill('E-mail', email);
+  await fill('Password', password);
+  await tap('Sign in');
 }

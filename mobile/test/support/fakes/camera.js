@@ -15,11 +15,14 @@ async function askOwner() {
 /** As Expo's: null at first, and it does not notice a change made in the settings by itself. */
 export function useCameraPermissions() {
   const [permission, setPermission] = useState(null);
-  const get = useCallback(async () => {
-    const found = await Promise.resolve(permissionNow());
-    setPermission(found);
-    return found;
-  }, []);
+  const get = useCallback(
+    () =>
+      Promise.resolve(permissionNow()).then((found) => {
+        setPermission(found);
+        return found;
+      }),
+    [],
+  );
   const request = useCallback(() => askOwner().then(get), [get]);
   useEffect(() => void get(), [get]);
   return [permission, request, get];

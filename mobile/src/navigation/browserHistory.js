@@ -1,0 +1,14 @@
+import { Platform } from 'react-native';
+
+/**
+ * Makes a browser's Back button go back a screen instead of leaving the app. No address leads
+ * into the app: a fresh load always starts at Sign In or Device List.
+ */
+export const BROWSER_HISTORY = {
+  enabled: Platform.OS === 'web',
+  prefixes: [],
+  getStateFromPath: () => undefined,
+  getPathFromState({ routes, index = routes.length - 1 }) {
+    return index === 0 ? '/' : `/?screen=${routes[index].name}`;
+  },
+};
