@@ -15,7 +15,7 @@ export const commandRoutes = [
     headers: commandHeaders,
     status: 202,
     reply: commandSchema,
-    refusals: ['not_found', 'command_in_progress', 'rate_limited'],
+    refusals: ['not_found', 'command_in_progress', 'too_late', 'rate_limited'],
     handle: ({ services, userId, params, body, headers }) =>
       services.relay.order(userId, params.id, body, headers['idempotency-key']),
   },

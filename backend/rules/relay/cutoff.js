@@ -11,9 +11,11 @@ const SHORTEST_TIMER_MS = 5 * SECOND_MS;
 // How long a cable that is back gets to tell its uptime and timer.
 const EVIDENCE_WAIT_MS = 10 * SECOND_MS;
 
-/** A timer that is running gets a moment to do the job and say so. */
-const restoreDueAt = (cutoff) =>
-  cutoff.restoreAt + (cutoff.armedAt === null ? 0 : SECOND_MS + driftMsOf(cutoff));
+/** A timer that may be running gets a moment to do the job and say so. */
+function isOverdue({ state: { cutoff }, contact: { timer, bootedAt }, now }) {
+  const mayRun = cutoff.armedAt !== null && timer !== 'clear' && !(bootedAt > cutoff.armedAt);
+  return now >= cutoff.restoreAt + (mayRun ? SECOND_MS + driftMsOf(cutoff) : 0);
+}
 
 const wasAway = ({ state, contact }) => contact.since >= state.cutoff.restoreAt;
 
@@ -33,7 +35,7 @@ export function hearOff(turn, relayBefore) {
     Object.assign(state, { cutoff: state.doubt.cutoff, doubt: null });
   }
   // We watched its time pass and the relay stayed off, so uptime proves nothing later.
-  if (state.cutoff && !wasAway(turn) && now >= restoreDueAt(state.cutoff)) distrustTimer(state);
+  if (state.cutoff && !wasAway(turn) && isOverdue(turn)) distrustTimer(state);
 }
 
 function keepTimerSet(turn) {
@@ -75,7 +77,7 @@ export function honourCutoff(turn) {
   const { state, contact, now } = turn;
   if (!contact.relayHeard || state.relay !== 'off') ask(turn, 'askRelay');
   else if (now < state.cutoff.restoreAt) keepTimerSet(turn);
-  else if (now >= restoreDueAt(state.cutoff)) {
+  else if (isOverdue(turn)) {
     const verdict = ownTimerVerdict(turn);
     // Power came back while it was away, and someone has switched it off since.
     if (verdict === 'ran') state.cutoff = null;

@@ -11,8 +11,10 @@ export * from './state.js';
 const STATE_KEYS = Object.keys(BLANK_STATE);
 
 function hearBoot({ state, contact, now }, { rebooted, uptimeS }) {
-  if (uptimeS !== undefined) contact.bootedAt = now - uptimeS * SECOND_MS;
-  if (!rebooted) return;
+  const uptimeFell = uptimeS < contact.uptimeS;
+  if (uptimeS !== undefined)
+    Object.assign(contact, { uptimeS, bootedAt: now - uptimeS * SECOND_MS });
+  if (!rebooted && !uptimeFell) return;
   contact.timer = null;
   distrustTimer(state);
 }

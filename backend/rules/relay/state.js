@@ -22,6 +22,7 @@ export const newContact = (now) => ({
   relayHeard: false,
   // A report could not be stored, so the cable has to be asked again.
   missed: false,
+  uptimeS: 0,
   bootedAt: null,
   askedAt: {},
 
@@ -33,7 +34,8 @@ export const newContact = (now) => ({
 
   // null (not heard), 'clear', 'running' or 'missing' (the firmware has none).
   timer: null,
-  timerEndsAt: null,
+  // When the running timer was meant to end, if the cable said: { earliest, latest }.
+  timerEnd: null,
   // When a timer was last ordered, until the cable answers.
   armingSince: null,
   // null, 'asked' or 'refused'.

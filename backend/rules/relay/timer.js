@@ -37,11 +37,12 @@ export function keepClearing(turn) {
 }
 
 /** True when the timer that was heard is the one for the cut-off that is owed. */
-export function timerIsRight({ state: { cutoff }, contact: { timer, timerEndsAt } }) {
+export function timerIsRight({ state: { cutoff }, contact: { timer, timerEnd } }) {
   if (!cutoff || timer !== 'running') return false;
-  const lateMs = (timerEndsAt ?? cutoff.restoreAt) - cutoff.restoreAt;
+  if (!timerEnd) return true;
   const slackMs = TIMER_SLACK_MS + driftMsOf(cutoff);
-  return lateMs >= -slackMs && lateMs <= slackMs + LIMITS.commandTimeoutMs;
+  const { earliest, latest } = timerEnd;
+  return cutoff.restoreAt >= earliest - slackMs && cutoff.restoreAt <= latest + slackMs;
 }
 
 const setArmedAt = (state, armedAt) => {
@@ -53,7 +54,10 @@ export const distrustTimer = (state) => setArmedAt(state, null);
 function hearRunning(turn, { timerRemainingS, result }) {
   const { state, contact, now } = turn;
   contact.timer = 'running';
-  contact.timerEndsAt = timerRemainingS === undefined ? null : now + timerRemainingS * SECOND_MS;
+  // The time that our order and this answer spent on the way makes the timer look late.
+  const delayMs = now - (contact.armingSince ?? now - LIMITS.commandTimeoutMs);
+  const latest = now + timerRemainingS * SECOND_MS;
+  contact.timerEnd = timerRemainingS === undefined ? null : { earliest: latest - delayMs, latest };
   if (result && contact.clearing && contact.armingSince === null) contact.clearing = 'refused';
   if (!timerIsRight(turn)) return;
   contact.armingSince = null;

@@ -33,12 +33,13 @@ export function createRelayService({ store, clock, log, devices, connections }) 
   return {
     ...createViews({ store, clock, devices, news }),
 
-    async order(userId, deviceId, { type, durationMin }, idempotencyKey) {
+    async order(userId, deviceId, { type, durationMin, notAfter }, idempotencyKey) {
       const { key, cableId } = await devices.requireOwned(userId, deviceId);
+      const notAfterMs = notAfter ? Date.parse(notAfter) : Infinity;
       const { command, refusal } = await board.submit({
         cableId,
         event: { type: 'request', wish: { type, durationMin: durationMin ?? null, handoverMs } },
-        asker: { deviceKey: key, idempotencyKey },
+        asker: { deviceKey: key, idempotencyKey, notAfterMs },
       });
       if (refusal) throw refusal;
       return presentCommand(command, deviceId);

@@ -12,10 +12,12 @@ import { Refusal } from '../../refusal.js';
 /** Commits the decisions of one round. `decideFor(job, state)` is called with the row locked. */
 export function createLedger({ store, clock, decideFor }) {
   /** The answer to a request that must not become a new command, if it is one. */
-  async function screen(trx, device, { deviceKey, idempotencyKey }) {
+  async function screen(trx, device, { deviceKey, idempotencyKey, notAfterMs }) {
     if (device?.key !== deviceKey) return { refusal: new Refusal('not_found') };
     const repeated = idempotencyKey && (await findCommandByKey(trx, deviceKey, idempotencyKey));
     if (repeated) return { command: repeated };
+    // A phone's stalled socket can deliver a request long after its user was told that it failed.
+    if (clock.now() > notAfterMs) return { refusal: new Refusal('too_late') };
 
     const oldest = await findUserCommandBack(trx, deviceKey, LIMITS.commandsPerMinute);
     const waitMs = oldest ? oldest.createdAt + MINUTE_MS - clock.now() : 0;

@@ -1,0 +1,156 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { forEachKind, startScene } from './scene.js';
+
+const UNCLEARED = ['timer_not_cleared'];
+
+/** Ten minutes into a cut-off of an hour. */
+async function startCutoff(t, traits) {
+  const scene = await startScene(t, traits);
+  const command = await scene.cutOff(60);
+  await scene.world.advance(600);
+  return { ...scene, command };
+}
+
+async function assertStaysOff({ world, shows, plug }) {
+  await world.advance(3660);
+  await shows('off');
+  assert.equal(plug.relay, 'off');
+}
+
+forEachKind('taking over from a cut-off', (kind) => {
+  test('after Cancel, the old timer does not undo a later off', async (t) => {
+    const scene = await startCutoff(t, { kind });
+    await scene.run('relay_on');
+    assert.deepEqual([scene.plug.relay, scene.plug.timer], ['on', null]);
+    await scene.shows('on');
+    await scene.world.advance(600);
+    await scene.run('relay_off');
+    await assertStaysOff(scene);
+  });
+
+  test('a Cancel that fails or times out leaves the cut-off and its timer', async (t) => {
+    const { world, hardware, run, loseCommand, shows, plug } = await startCutoff(t, { kind });
+    const { timer } = plug;
+    await hardware.set({ locked: true });
+    await run('relay_on', { ends: 'refused_by_device' });
+    await hardware.set({ locked: false });
+    await loseCommand('relay_on');
+    await shows('off', 'running');
+    assert.deepEqual(plug.timer, timer);
+    await world.advance(3000);
+    await shows('on');
+  });
+
+  test('Keep off clears the timer, and power stays off', async (t) => {
+    const scene = await startCutoff(t, { kind });
+    await scene.run('relay_off');
+    assert.equal(scene.plug.timer, null);
+    await assertStaysOff(scene);
+  });
+
+  test('an unanswered Keep off warns until the timer is cleared at the next contact', async (t) => {
+    const scene = await startCutoff(t, { kind });
+    scene.hardware.loseNext({ incoming: 2 });
+    const command = await scene.start('relay_off');
+    await scene.world.settle();
+    await scene.leave();
+    await scene.world.advance(30);
+    assert.equal((await scene.read(command)).status, 'timed_out');
+    await scene.shows('off', null, UNCLEARED);
+
+    await scene.world.restart();
+    await scene.comeBack();
+    await scene.shows('off');
+    await assertStaysOff(scene);
+  });
+
+  test('a Keep off that could not be sent withdraws nothing', async (t) => {
+    const { world, leave, start, read, shows } = await startCutoff(t, { kind });
+    await leave();
+    const command = await start('relay_off');
+    await world.advance(2);
+    assert.equal((await read(command)).errorCode, 'device_offline');
+    await shows('off', 'running');
+  });
+
+  test('a new cut-off replaces the old one, longer or shorter', async (t) => {
+    const { world, cutOff, shows } = await startCutoff(t, { kind });
+    await cutOff(120);
+    await world.advance(3600);
+    const { restoreAt } = await cutOff(2);
+    assert.equal((await shows('off', 'running')).cutoff.restoreAt, restoreAt);
+    await world.advance(120);
+    await shows('on');
+  });
+
+  test('a new cut-off that got lost still replaces the old timer', async (t) => {
+    const { world, loseCommand, shows } = await startCutoff(t, { kind });
+    await loseCommand('timed_cutoff', { minutes: 120 });
+    await world.advance(3600);
+    await shows('off', 'running');
+    await world.advance(3600);
+    await shows('on');
+  });
+
+  test('the button ends a cut-off as Cancel does', async (t) => {
+    const scene = await startCutoff(t, { kind });
+    await scene.press();
+    await scene.shows('on');
+    await scene.press();
+    await assertStaysOff(scene);
+  });
+
+  test("the owner's command ends an unfinished restore", async (t) => {
+    const scene = await startCutoff(t, { kind });
+    await scene.leave();
+    await scene.reboot();
+    await scene.world.advance(3000);
+    await scene.hardware.set({ behaviour: 'never_confirm' });
+    await scene.world.settle();
+    const [restore] = await scene.restores();
+    assert.equal(restore.status, 'sent');
+
+    await scene.hardware.set({ behaviour: 'normal' });
+    await scene.run('relay_off');
+    assert.equal((await scene.read(restore)).status, 'timed_out');
+    await assertStaysOff(scene);
+  });
+});
+
+describe('a Shelly that does not do as its documents suggest', () => {
+  const stubborn = { kind: 'shelly', habits: { timerSurvivesSet: true } };
+
+  test('Keep off fails if the timer cannot be cleared, and warns until it has run', async (t) => {
+    const { world, run, shows } = await startCutoff(t, stubborn);
+    await run('relay_off', { ends: 'timer_not_cleared' });
+    await world.advance(2000);
+    await shows('off', null, UNCLEARED);
+    await world.advance(1000);
+    await shows('on');
+  });
+
+  test('Cancel fails if the timer will switch the load off again', async (t) => {
+    const { run, shows, plug } = await startCutoff(t, stubborn);
+    await run('relay_on', { ends: 'timer_not_cleared' });
+    await shows('on', null, UNCLEARED);
+    assert.equal(plug.timer.to, 'off');
+  });
+
+  test('a notification that comes late does not end a newer cut-off', async (t) => {
+    const scene = await startScene(t, { kind: 'shelly', habits: { lateOutputMs: 25_000 } });
+    await scene.run('relay_off');
+    await scene.run('relay_on');
+    await scene.cutOff(5);
+    await scene.world.advance(30);
+    await scene.shows('off', 'running');
+    assert.equal(scene.plug.relay, 'off');
+  });
+
+  test('a new cut-off that it refuses leaves the old one', async (t) => {
+    const { hardware, run, shows, command } = await startCutoff(t, { kind: 'shelly' });
+    await hardware.set({ locked: true });
+    await run('timed_cutoff', { minutes: 5, ends: 'refused_by_device' });
+    assert.equal((await shows('off', 'running')).cutoff.restoreAt, command.restoreAt);
+  });
+});
