@@ -4,13 +4,13 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** One choice of a `ChipGroup`. */
-export function Chip({ label, selected, color = colors.accent, ...props }) {
+export function Chip({ label, selected, color = colors.accent, style, ...props }) {
   return (
     <Touchable
       label={label}
       role="radio"
       aria-checked={selected}
-      style={[styles.chip, selected && tinted(color)]}
+      style={[styles.chip, selected && tinted(color), style]}
       {...props}
     >
       <Text color={selected ? color : colors.muted} style={selected && styles.selected}>

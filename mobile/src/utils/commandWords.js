@@ -8,6 +8,7 @@ export const PHASE_WORDS = {
   sending: 'Sending',
   pending: 'Pending',
   sent: 'Sent',
+  waiting: 'Waiting',
   checking: 'Checking',
   confirmed: 'Confirmed',
   failed: 'Failed',
@@ -53,6 +54,7 @@ export const headlineOf = (progress) =>
 export function timingOf({ phase, startedMs, updatedMs }, nowMs) {
   const moment = formatMoment(startedMs, nowMs);
   if (phase !== 'confirmed') return moment;
-  const tookS = (updatedMs - startedMs) / SECOND_MS;
-  return `${moment} · took ${tookS < 0.1 ? Math.max(tookS, 0.01).toFixed(2) : tookS.toFixed(1)} s`;
+  const tookMs = updatedMs - startedMs;
+  const took = tookMs < 100 ? `${tookMs} ms` : `${(tookMs / SECOND_MS).toFixed(1)} s`;
+  return `${moment} · took ${took}`;
 }

@@ -12,6 +12,8 @@ import { Figure } from './Figure';
 const FIELDS = ['activePowerW', 'voltageV', 'currentA', 'powerFactor', 'frequencyHz', 'energyKWh'];
 // These describe the load, so a reading from before a switch says nothing of them.
 const LOAD_FIELDS = ['activePowerW', 'currentA', 'powerFactor'];
+// The figure is the counter's reading, not what was used in some period.
+const RENAMED = { energyKWh: { label: 'Meter' } };
 // At normal text size. It holds "128.402 kWh"; a longer figure puts its unit on a second line.
 const TILE_MIN_WIDTH = 108;
 const LIVE_LABEL = 'Live readings';
@@ -23,7 +25,7 @@ function labelOf({ latest }, current, nowMs) {
 }
 
 function Tile({ field, value, live, style }) {
-  const { label, color } = QUANTITIES[field];
+  const { label, color } = { ...QUANTITIES[field], ...RENAMED[field] };
   const measured = Number.isFinite(value);
   return (
     <View

@@ -30,7 +30,7 @@ export function CommandStatus({ relay: { progress, busy, offersRetry, send } }) 
     <View style={styles.status}>
       <View style={styles.heading}>
         <Text variant="strong">{titleOf(progress)}</Text>
-        <Text variant="meta">{busy ? 'Wait for the answer' : timing}</Text>
+        <Text variant="meta">{busy ? 'One command at a time' : timing}</Text>
       </View>
       <Trail progress={progress} />
       {note ? (

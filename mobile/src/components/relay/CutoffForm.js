@@ -62,6 +62,7 @@ export function CutoffForm({ device, relay, close }) {
             key={presetMin}
             label={formatDuration(presetMin)}
             selected={presetMin === durationMin}
+            style={styles.preset}
             onPress={() => setFields(fieldsOf(presetMin))}
           />
         ))}
@@ -84,6 +85,7 @@ export function CutoffForm({ device, relay, close }) {
 }
 
 const styles = StyleSheet.create({
+  preset: { flexGrow: 1, paddingHorizontal: 6 },
   unit: { paddingRight: space.md },
   // Two lines, so that the sheet keeps its height while a number is being retyped.
   note: { minHeight: 40 },

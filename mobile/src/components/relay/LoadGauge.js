@@ -15,7 +15,7 @@ function barColorOf(share) {
 
 function captionOf({ latest }, reading, nowMs) {
   if (reading === 'old') return `Load · ${formatAge(nowMs - toMs(latest.at))} old`;
-  return reading === 'live' ? 'Load' : 'Load · measuring…';
+  return { live: 'Load', none: 'Load · no reading yet', superseded: 'Load · measuring…' }[reading];
 }
 
 /** A reading from before the relay changed is not the load, so it shows as a dash. */

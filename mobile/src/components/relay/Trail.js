@@ -10,7 +10,7 @@ const NEVER_ACCEPTED = ['refused', 'lost', 'unsure'];
 /** The three places of the trail. One that was not reached, or was skipped, is null. */
 function phasesOf({ phase, wasSent }) {
   if (phase === 'sending' || phase === 'pending') return [phase, null, null];
-  if (phase === 'sent') return ['pending', phase, null];
+  if (phase === 'sent') return ['pending', 'sent', 'waiting'];
   return ['pending', wasSent ? 'sent' : null, phase];
 }
 
@@ -27,7 +27,7 @@ export function Trail({ progress }) {
   const words = phases.filter(Boolean).map((phase) => PHASE_WORDS[phase]);
   const spoken = { accessible: true, role: 'group', 'aria-label': `Status: ${words.join(', ')}` };
   const [first, second, third] = phases.map((phase, index) => (
-    <Step key={index} phase={phase} passed={phase !== progress.phase} />
+    <Step key={index} phase={phase} passed={phases.slice(index + 1).some(Boolean)} />
   ));
 
   if (width / fontScale < ROW_MIN_WIDTH) {

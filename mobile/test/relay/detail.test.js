@@ -1,0 +1,177 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { seeScreen, tap } from '../support/app';
+import { setUpBackend } from '../support/backend';
+import { phone } from '../support/phone';
+import {
+  countRequests,
+  openHeater,
+  passTime,
+  POLL_DEVICE,
+  rewriteNextPoll,
+  seeConfirmed,
+  seeRelay,
+  tapToggle,
+  toggle,
+} from '../support/relay';
+
+const backend = setUpBackend();
+
+const seeText = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+const cutOffButton = () => screen.getByRole('button', { name: 'Timed cut-off' });
+
+test('the header and six tiles show what the cable reports, and follow it', async () => {
+  const { device } = await openHeater(backend, {
+    before: ({ owner, device }) =>
+      owner.patch(`/devices/${device.id}`, { description: 'Oil radiator' }),
+  });
+  for (const text of ['Oil radiator', 'Online', 'Accuracy good', 'Live readings'])
+    await seeText(text);
+  const tiles = [
+    /^Power, 1240 W$/,
+    /^Voltage, 2\d\d\.\d V$/,
+    /^Current, 5\.\d\d A$/,
+    /^Power factor, [01]\.\d\d$/,
+    /^Frequency, \d\d\.\d\d Hz$/,
+    /^Meter, \d+\.\d{3} kWh$/,
+  ];
+  for (const tile of tiles) expect(screen.getByLabelText(tile)).toBeOnTheScreen();
+
+  await backend.setCable(device, { loadW: 600, voltageV: 280 });
+  await backend.advanceClock(11);
+  await backend.advanceClock(11);
+  await screen.findByLabelText('Power, 600 W');
+  await seeText('Readings may be inaccurate');
+});
+
+test('acceptance check 8: a device last seen 3 minutes ago is Offline and its toggle is disabled', async () => {
+  await openHeater(backend, {
+    async before({ device }) {
+      await backend.setCable(device, { behaviour: 'offline' });
+      await backend.advanceClock(180);
+    },
+  });
+  await seeText('Offline, last seen 3 min ago');
+  expect(toggle()).toBeDisabled();
+  expect(cutOffButton()).toBeDisabled();
+  await seeText('Switching needs the device to be online.');
+  await seeRelay('On, when last seen');
+  await seeText('Readings · 3 min old');
+  await seeText('Accuracy unknown');
+});
+
+test('no internet and a silent server each disable switching in their own words', async () => {
+  await openHeater(backend);
+  phone.setNetwork(false);
+  await seeText('Switching needs an internet connection.');
+  expect(toggle()).toBeDisabled();
+  expect(screen.queryByText('Online')).toBeNull();
+  await seeText(/^Readings · \d+ s old$/);
+
+  await backend.setOffline(true);
+  phone.setNetwork(true);
+  await seeText('Switching needs the server to answer.');
+  expect(toggle()).toBeDisabled();
+
+  await backend.setOffline(false);
+  await seeText('Online');
+  expect(toggle()).toBeEnabled();
+});
+
+test('a reading over 2 minutes old shows its age although the device is online', async () => {
+  await openHeater(backend);
+  await rewriteNextPoll(({ latest }) => ({
+    latest: { ...latest, at: new Date(Date.parse(latest.at) - 240_000).toISOString() },
+  }));
+  await screen.findByLabelText('Load · 4 min old, 1240 W');
+  await seeText('Readings · 4 min old');
+});
+
+test('with the relay unknown there are On and Off buttons and no toggle', async () => {
+  await openHeater(backend);
+  await rewriteNextPoll(() => ({ relayState: 'unknown' }));
+  await seeRelay('Unknown, not reported yet');
+  expect(screen.queryByRole('switch')).toBeNull();
+  expect(screen.getByRole('button', { name: 'On' })).toBeEnabled();
+  await tap('Off');
+  await seeRelay('Off');
+  expect(toggle()).not.toBeChecked();
+});
+
+test('warnings and reasons are put in words, also those of a newer backend', async () => {
+  await openHeater(backend, {
+    async before({ sendFromOtherPhone }) {
+      await sendFromOtherPhone({ type: 'relay_on' });
+      await backend.advanceClock(1);
+    },
+  });
+  await rewriteNextPoll(({ command }) => ({
+    warnings: ['power_while_off', 'overheated'],
+    command: { ...command, status: 'failed', errorCode: 'child_lock' },
+  }));
+  await seeText('Power is flowing although the relay reports off. Treat the load as live.');
+  await seeText(/cannot explain \(overheated\)\.$/);
+  await seeText('The command could not be carried out (child_lock).');
+});
+
+test('polling stops on another screen, and starts again on return', async () => {
+  const { device } = await openHeater(backend);
+  await tap('Back');
+  await seeScreen('Devices');
+  const polls = countRequests(POLL_DEVICE);
+  const lists = countRequests(/^GET \/devices$/);
+  await waitFor(() => expect(countRequests(/^GET \/devices$/)).toBeGreaterThan(lists + 1));
+  expect(countRequests(POLL_DEVICE)).toBe(polls);
+  await tap(device.name);
+  await waitFor(() => expect(countRequests(POLL_DEVICE)).toBeGreaterThan(polls));
+});
+
+describe('recent commands', () => {
+  const rows = () =>
+    screen
+      .queryAllByLabelText(/^[^,]+: [a-z ]+, \d\d:\d\d/)
+      .map(({ props }) => props['aria-label']);
+  const seeRows = (...starts) =>
+    waitFor(() => expect(rows().map((row) => row.split(',')[0])).toEqual(starts));
+
+  test('list each outcome, newest first, automatic restores included', async () => {
+    const { device, sendFromOtherPhone } = await openHeater(backend);
+    await tap('Recent commands');
+    await seeText(/^No commands yet/);
+    await tapToggle();
+    await seeRows('Turn off: confirmed');
+
+    // The cable never starts its timer, so the backend has to restore power itself.
+    await backend.setCable(device, { behaviour: 'never_confirm' });
+    await sendFromOtherPhone({ type: 'timed_cutoff', durationMin: 1 });
+    await passTime(backend, 31);
+    await backend.setCable(device, { behaviour: 'offline' });
+    await passTime(backend, 31);
+    await backend.setCable(device, { behaviour: 'normal' });
+    await seeRows(
+      'Automatic restore: confirmed',
+      'Cut off for 1 min: timed out',
+      'Turn off: confirmed',
+    );
+    await seeRelay('On');
+  });
+
+  test('show five at first, and offer Retry when they cannot be fetched', async () => {
+    await openHeater(backend, {
+      async before({ sendFromOtherPhone }) {
+        for (let count = 0; count < 7; count += 1) {
+          await sendFromOtherPhone({ type: 'relay_on' });
+          await backend.advanceClock(1);
+        }
+      },
+    });
+    await seeConfirmed();
+    await backend.setOffline(true);
+    await tap('Recent commands');
+    await seeText('The recent commands could not be loaded.');
+    await backend.setOffline(false);
+    await tap('Retry');
+    await waitFor(() => expect(rows()).toHaveLength(5));
+    await tap('Show 2 more');
+    expect(rows()).toHaveLength(7);
+  });
+});
