@@ -1,11 +1,12 @@
 import { SECOND_MS } from '#contract';
 
 /** A token bucket for each cable. It outlives the connection, or a flood would just reconnect. */
-export function createAllowances({ messagesPerSecond, messageBurst }) {
+export function createAllowances({ messagesPerSecond, messageBurst, unlimitedCables }) {
   const buckets = new Map();
 
   /** Returns a function that spends one message, and says whether there was one to spend. */
   return function allowanceFor(cableId) {
+    if (unlimitedCables?.has(cableId)) return () => true;
     if (!buckets.has(cableId)) buckets.set(cableId, { tokens: messageBurst, at: 0 });
     const bucket = buckets.get(cableId);
     // Enough for what firmware sends as it connects, however the last connection ended.

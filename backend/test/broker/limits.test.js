@@ -6,9 +6,8 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 import { LIMITS } from '#contract';
 import { HEATER, startWithPlug } from '../../../testing/handPlayed.js';
+import { healthOf } from '../../../testing/serve.js';
 import { gateSocket } from '../../mqtt/packetGate.js';
-
-const countersOf = async (world) => (await (await fetch(`${world.url}/health`)).json()).counters;
 
 async function sendRaw(world, bytes) {
   const socket = connect(new URL(world.mqttUrl).port, '127.0.0.1').on('error', () => {});
@@ -19,7 +18,7 @@ async function sendRaw(world, bytes) {
 test('an oversized packet is refused at its header, before login and before its body', async (t) => {
   const { world } = await startWithPlug(t);
   await sendRaw(world, Buffer.from([0x10, 0xff, 0xff, 0xff, 0x7f]));
-  assert.equal((await countersOf(world)).oversizedPackets, 1);
+  assert.equal((await healthOf(world)).counters.oversizedPackets, 1);
 });
 
 test('after login a packet just under the limit passes, and one over it closes the connection', async (t) => {

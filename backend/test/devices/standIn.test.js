@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { bodyOf } from '../../../testing/api.js';
+import { healthOf } from '../../../testing/serve.js';
 import { startWorld } from '../../../testing/world.js';
 
 test('the stand-in starts its clock where it is told, and jumps it', async (t) => {
@@ -53,4 +54,11 @@ test('while the network is off, calls to the API get no reply', async (t) => {
   await assert.rejects(owner.get('/devices'), /fetch failed/);
   await world.control.post('/network', { offline: false });
   assert.deepEqual(bodyOf(await owner.get('/devices')).devices, []);
+});
+
+test('many quick calls do not make a simulated cable look like a flood', async (t) => {
+  const world = await startWorld(t, { messageBurst: 20, messagesPerSecond: 1 });
+  await world.pairedCable();
+  for (let call = 0; call < 10; call += 1) await world.advance(0);
+  assert.equal((await healthOf(world)).counters.floods, 0);
 });

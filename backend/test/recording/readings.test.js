@@ -5,6 +5,7 @@ import { test } from 'node:test';
 import { bodyOf } from '../../../testing/api.js';
 import { eventually } from '../../../testing/eventually.js';
 import { HEATER, startWithPlug, storedReadings } from '../../../testing/handPlayed.js';
+import { healthOf } from '../../../testing/serve.js';
 import { startWorld } from '../../../testing/world.js';
 
 const asksForReading = (plug) =>
@@ -71,7 +72,7 @@ test('nonsense at power-up is seen and counted, but reaches no tile', async (t) 
   const device = await read();
   assert.deepEqual([device.online, device.latest], [true, null]);
 
-  const { counters } = await (await fetch(`${world.url}/health`)).json();
+  const { counters } = await healthOf(world);
   assert.deepEqual([counters.impossibleReadings, counters.malformedMessages], [1, 1]);
 });
 
