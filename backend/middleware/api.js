@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { checkParams, parseInput, readJson, refuseDeclaredOversize } from './input.js';
-import { requireSignIn } from './signIn.js';
+import { whileSignedIn } from './signIn.js';
 
 function signalUntilGone(response, stopping) {
   if (stopping.aborted || response.closed) return AbortSignal.abort();
@@ -14,14 +14,12 @@ function signalUntilGone(response, stopping) {
 
 /** Turns the route table into a router: check the size, the caller and the input, then reply. */
 export function createApiRouter({ routes, services, config, reply }) {
-  const serve = (route) => async (request, response) => {
-    refuseDeclaredOversize(request);
-    const caller = route.access === 'public' ? {} : await requireSignIn(request, services.sessions);
+  async function handle(route, request, response, { userId, sessionId } = {}) {
     let signal;
-    const body = await route.handle({
+    return route.handle({
       services,
-      userId: caller.userId,
-      sessionId: caller.sessionId,
+      userId,
+      sessionId,
       params: checkParams(request.params),
       body: route.body && parseInput(route.body, await readJson(request)),
       query: route.query && parseInput(route.query, request.query),
@@ -34,7 +32,14 @@ export function createApiRouter({ routes, services, config, reply }) {
         return (signal ??= signalUntilGone(response, config.stopping));
       },
     });
-    reply(response, route.status ?? 200, body);
+  }
+
+  const serve = (route) => async (request, response) => {
+    refuseDeclaredOversize(request);
+    const work = (caller) => handle(route, request, response, caller);
+    const body =
+      route.access === 'public' ? work() : whileSignedIn(request, services.sessions, work);
+    reply(response, route.status ?? 200, await body);
   };
 
   const router = Router();
