@@ -100,6 +100,19 @@ test('an uptime that falls brings a check of the timer, which is then set again'
   assert.match(order, /^TimedPower1 (1[7-9]\d|200)000,0$/);
 });
 
+test('a press that crosses the order for a new timer does not leave power off for good', async (t) => {
+  const { world, played, shows } = await startCutoff(t);
+  await world.advance(100);
+  await played.tell('tele', 'INFO3', { Info3: { RestartReason: 'Power On' } });
+  await played.tellRelay('OFF');
+  await played.answer({ TimedPower: 'Empty' });
+  await played.answer({ POWER: 'ON' });
+  await played.answer({ POWER: 'OFF' });
+  await played.answer(running(200));
+  await shows('off', 'running');
+  assert.ok(!(await played.orders()).includes('TimedPower1'));
+});
+
 test('Cancel switches first, and clears the timer after', async (t) => {
   const scene = await startCutoff(t);
   const { played } = scene;
