@@ -6,6 +6,9 @@ import { ensureInstalled } from './ensureInstalled.js';
 import { ensureWebBuild } from './ensureWebBuild.js';
 import { progress, ROOT, runScript, runStep } from './steps.js';
 
+// For a whole file, of which the slowest compiles SQLite several times.
+const HUNG_AFTER_MS = 40 * 60 * 1000;
+
 const isPackaging = (file) => /packaging[^/\\]*$/.test(file);
 
 // Node 20 takes no patterns after --test, and given a folder it would also run the helpers in it.
@@ -16,7 +19,13 @@ const testsIn = (folder, options) =>
 
 const nodeTests = (files, atOnce = 1) => [
   process.execPath,
-  ['--test', '--test-reporter=spec', `--test-concurrency=${atOnce}`, ...files],
+  [
+    '--test',
+    '--test-reporter=spec',
+    `--test-concurrency=${atOnce}`,
+    `--test-timeout=${HUNG_AFTER_MS}`,
+    ...files,
+  ],
 ];
 
 /** Each suite is the program that runs it, with its arguments. */

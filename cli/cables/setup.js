@@ -10,7 +10,7 @@ function portFor(tls, { mqttPort, plainMqttPort, tlsCert, behindProxy }) {
   // With no certificate of its own, the backend's port lies behind the proxy's.
   if (tls && behindProxy && !tlsCert) return usualPorts(true).mqttPort;
   if (tls) return mqttPort ?? usualPorts(true).mqttPort;
-  if (plainMqttPort === undefined && tlsCert) {
+  if (plainMqttPort === undefined && (tlsCert || behindProxy)) {
     throw new Error('A plug without TLS needs the --plain-mqtt-port that serve is given.');
   }
   return plainMqttPort ?? mqttPort ?? usualPorts(false).mqttPort;

@@ -21,7 +21,7 @@ function refuseUnsafe({ host, mqttHost, tlsCert, tlsKey, behindProxy, plainMqttP
 }
 
 function planMqtt({ host, mqttHost = host, mqttPort, plainMqttPort, tlsCert }) {
-  if (tlsCert) return { host: mqttHost, mqttPort, plainMqttPort };
+  if (tlsCert) return { host: mqttHost, mqttPort, plainMqttPort: plainMqttPort ?? null };
   if (plainMqttPort !== undefined) return { host: mqttHost, mqttPort: plainMqttPort };
   // A proxy in front of HTTP says nothing of MQTT, so that stays on this machine.
   return { host: isLoopback(mqttHost) ? mqttHost : DEFAULTS.host, mqttPort };

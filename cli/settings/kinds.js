@@ -86,7 +86,7 @@ export const urlWithLogin = (...schemes) => ({
   parse(text) {
     const parsed = parseUrl(text, schemes);
     const isCut = text.includes('@') && !parsed?.username && !parsed?.password;
-    return isCut || /%(?![\da-f]{2})|@.*[/#].*@/i.test(text) ? undefined : parsed?.href;
+    return isCut || /%(?![\da-f]{2})|@.*[/?#].*@/i.test(text) ? undefined : parsed?.href;
   },
 });
 

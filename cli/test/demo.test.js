@@ -1,0 +1,133 @@
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync, writeFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { apiClient, bodyOf, signUp } from '../../testing/api.js';
+import { ANY_PORTS, openTerminal } from '../../testing/cli.js';
+import { eventually } from '../../testing/eventually.js';
+import { devicesOf, signIn, switchOff } from './steps.js';
+
+const TZ = 'Europe/Berlin';
+const NAMES = ['Kitchen heater', 'Water heater', 'Office desk', 'Garage freezer', 'Router'];
+
+async function startDemo(terminal, ...flags) {
+  const demo = await terminal.start(['demo', ...ANY_PORTS, ...flags], { env: { TZ } });
+  return Object.assign(demo, await demo.nextJson());
+}
+
+const graphOf = async (owner, { id }, query) =>
+  bodyOf(await owner.get(`/devices/${id}/${query}&tz=${TZ}`));
+
+test('the demo opens on live devices with 30 days of history', async (t) => {
+  const demo = await startDemo(openTerminal(t));
+  const owner = await signIn(demo.url, demo);
+  const devices = await devicesOf(owner);
+  assert.deepEqual(
+    devices.map(({ name, online, relayState }) => [name, online, relayState]),
+    NAMES.map((name) => [name, true, 'on']),
+  );
+  const [heater, water, desk, freezer] = devices;
+
+  await t.test('with room sensors on both kinds of plug', () =>
+    eventually(async () => {
+      assert.equal((await owner.device(heater.id)).sensor?.temperatureC, 21.4);
+      assert.equal((await owner.device(freezer.id)).sensor?.batteryPct, 12);
+    }),
+  );
+
+  await t.test('two days of the week and some hours of the day are missing', async () => {
+    const week = await graphOf(owner, heater, 'consumption?period=7d');
+    assert.equal(week.buckets.length, 5);
+    assert.ok(week.unplacedKWh > 10);
+    const { points } = await graphOf(owner, heater, 'history?period=24h&metric=power');
+    assert.ok([21, 22].includes(points.length), `${points.length} hours`);
+  });
+
+  await t.test('use has a daily rhythm', async () => {
+    const { points } = await graphOf(owner, water, 'history?period=24h&metric=power');
+    const watts = points.map(({ value }) => value);
+    assert.ok(Math.max(...watts) > 4 * Math.min(...watts));
+  });
+
+  await t.test('a meter that was reset spoils no day', async () => {
+    const { buckets, totalKWh } = await graphOf(owner, desk, 'consumption?period=30d');
+    assert.equal(buckets.length, 30);
+    assert.ok(desk.latest.energyKWh < totalKWh / 2);
+    assert.ok(buckets.every(({ energyKWh }) => energyKWh >= 0 && energyKWh < 3));
+  });
+
+  await t.test('live readings go on from the stored counter', async () => {
+    const { totalKWh } = await graphOf(owner, water, 'consumption?period=30d');
+    assert.ok(water.latest.energyKWh > 900 + totalKWh);
+  });
+
+  await t.test('mail is printed', async () => {
+    await apiClient(demo.url).post('/auth/reset-code', { email: demo.email });
+    assert.match((await demo.nextJson()).mail.text, /\d{6}/);
+  });
+});
+
+test('a restart keeps accounts, devices, readings and relays, and offers spare codes', async (t) => {
+  const terminal = openTerminal(t);
+  const first = await startDemo(terminal);
+  const visitor = await signUp(first.url);
+  const device = await visitor.pair({ pairingCode: first.pairingCodes[1] });
+  await switchOff(visitor, device);
+  const host = await signIn(first.url, first);
+  const before = await devicesOf(host);
+  await host.delete(`/devices/${before.pop().id}`);
+  await first.stop();
+  const stoppedAt = new Date().toISOString();
+
+  const second = await startDemo(terminal);
+  const after = await devicesOf(await signIn(second.url, second));
+  const ids = (devices) => devices.map(({ id }) => id);
+  assert.deepEqual(ids(after), ids(before));
+  const returning = await signIn(second.url, visitor);
+  const again = await returning.device(device.id);
+  for (const { name, latest } of [...after, again]) assert.ok(latest.at > stoppedAt, name);
+  assert.ok(Math.abs(after[1].latest.energyKWh - before[1].latest.energyKWh) < 0.5);
+  assert.deepEqual([again.relayState, again.latest.activePowerW], ['off', 0]);
+  const { points } = await graphOf(returning, device, 'history?period=24h&metric=power');
+  assert.ok(points.some(({ max }) => max > 0));
+
+  assert.equal(second.pairingCodes.length, 3);
+  for (const pairingCode of second.pairingCodes) {
+    assert.equal((await returning.pair({ pairingCode })).online, true);
+  }
+});
+
+test('a deleted demo account, or history that was cut short, is made again', async (t) => {
+  const terminal = openTerminal(t);
+  const first = await startDemo(terminal);
+  const { password } = first;
+  bodyOf(await (await signIn(first.url, first)).post('/account/delete', { password }), 204);
+  await first.stop();
+  await (await startDemo(terminal)).stop();
+
+  const file = terminal.path('.demo-data/demo-cables.json');
+  const roster = JSON.parse(readFileSync(file));
+  delete roster[4].givenTo;
+  writeFileSync(file, JSON.stringify(roster));
+  const demo = await startDemo(terminal);
+  const owner = await signIn(demo.url, demo);
+  const devices = await devicesOf(owner);
+  assert.deepEqual(
+    devices.map(({ name }) => name),
+    NAMES,
+  );
+  assert.equal((await graphOf(owner, devices[4], 'consumption?period=30d')).buckets.length, 30);
+});
+
+test('the demo and serve keep out of each other’s data', async (t) => {
+  const terminal = openTerminal(t);
+  writeFileSync(terminal.path('.env'), 'SMART_CABLE_DATA=real\nSMART_CABLE_HOST=0.0.0.0');
+  await terminal.provision('tasmota');
+  assert.match(await terminal.refusal(['demo', ...ANY_PORTS, '--data', 'real']), /real data/);
+
+  const demo = terminal.spawn(['demo', ...ANY_PORTS]);
+  await eventually(() => assert.match(demo.stdout, /Spare pairing codes( +\w{12}){3}\n/));
+  assert.match(demo.stdout, /Open +http:\/\/127\.0\.0\.1:\d+\n +E-mail +\S+@\S+\n +Password +\S+/);
+  assert.ok(existsSync(terminal.path('.demo-data/smart-cable.db')));
+  const serve = ['serve', ...ANY_PORTS, '--host', '127.0.0.1', '--data', '.demo-data'];
+  assert.match(await terminal.refusal(serve), /is the demo's/);
+});
