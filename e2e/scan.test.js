@@ -15,7 +15,7 @@ import {
   startApp,
   WEB_DIR,
 } from './support/app.js';
-import { cameraShowing, cameraTracks, tab } from './support/camera.js';
+import { cameraShowing, tab, watchCamera } from './support/camera.js';
 import { checkScreen } from './support/checks.js';
 
 test('the label that provision prints is scanned, and its cable is added', async (t) => {
@@ -28,13 +28,13 @@ test('the label that provision prints is scanned, and its cable is added', async
   // The page closes with this inner test, before its backend stops.
   await t.test('in the app', async (inApp) => {
     const { page } = await openApp(inApp, url, await cameraShowing(inApp, label));
-    const tracks = await cameraTracks(page);
+    const camera = await watchCamera(page);
     await signIn(page, owner);
     await button(page, 'Add a device').tap();
 
     await see(page, 'Scanned from the label. Now give the device a name.');
     assert.equal(await field(page, 'Pairing code').inputValue(), pairingCode);
-    assert.deepEqual(await tracks(), ['ended']);
+    await camera.becomes('ended');
     await checkScreen(page, 'add-scanned');
 
     await field(page, 'Name').fill('Kitchen heater');
@@ -52,17 +52,30 @@ test('the label that provision prints is scanned, and its cable is added', async
 test('a QR code that holds a link is "Not a device code", and is not opened', async (t) => {
   const poster = await QRCode.toString('http://127.0.0.1/ABC123DEF456', { type: 'svg' });
   const { world, page, context } = await startApp(t, await cameraShowing(t, poster));
-  const tracks = await cameraTracks(page);
+  const camera = await watchCamera(page);
   await signIn(page, await world.signUp());
   await button(page, 'Add a device').tap();
 
   await see(page, MESSAGES.notADeviceCode);
   assert.equal(context.pages().length, 1);
-  assert.deepEqual(await tracks(), ['live']);
+  await camera.becomes('live');
 
   await tab(page, 'Enter code').tap();
   assert.equal(await field(page, 'Pairing code').inputValue(), '');
-  assert.deepEqual(await tracks(), ['ended']);
+  await camera.becomes('ended');
+});
+
+test('a camera that is still starting when its tab is left is switched off too', async (t) => {
+  const { world, page } = await startApp(t, await cameraShowing(t, ''));
+  const camera = await watchCamera(page, { slow: true });
+  await signIn(page, await world.signUp());
+  await button(page, 'Add a device').tap();
+  await camera.becomes('live');
+
+  await tab(page, 'Enter code').tap();
+  await field(page, 'Pairing code').waitFor();
+  await camera.finishStarting();
+  await camera.becomes('ended');
 });
 
 test('with the camera blocked, Scan leads to the typed code and says where the settings are', async (t) => {

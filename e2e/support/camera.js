@@ -1,6 +1,8 @@
+import assert from 'node:assert/strict';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { eventually } from '../../testing/eventually.js';
 import { launchBrowser } from './browser.js';
 
 // As a hand would hold it: small in the frame, tilted and a little out of focus.
@@ -31,19 +33,30 @@ export async function cameraShowing(t, svg) {
   };
 }
 
-/** Gives a function that lists the states, 'live' or 'ended', of the page's camera tracks. */
-export async function cameraTracks(page) {
-  const tracks = await page.evaluateHandle(() => {
-    const opened = [];
+/**
+ * Watches the page's use of the camera. `becomes` waits for all tracks to be 'live' or 'ended'.
+ * A `slow` camera does not finish starting until `finishStarting()`.
+ */
+export async function watchCamera(page, { slow = false } = {}) {
+  const watch = await page.evaluateHandle((held) => {
+    const { promise: gate, resolve: release } = Promise.withResolvers();
+    const tracks = [];
     const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
     navigator.mediaDevices.getUserMedia = async (constraints) => {
       const stream = await open(constraints);
-      opened.push(...stream.getTracks());
+      tracks.push(...stream.getTracks());
+      if (held) await gate;
       return stream;
     };
-    return opened;
-  });
-  return () => tracks.evaluate((all) => [...new Set(all.map((track) => track.readyState))]);
+    return { tracks, release };
+  }, slow);
+  const states = () =>
+    watch.evaluate(({ tracks }) => [...new Set(tracks.map((track) => track.readyState))]);
+
+  return {
+    becomes: (state) => eventually(async () => assert.deepEqual(await states(), [state])),
+    finishStarting: () => watch.evaluate(({ release }) => release()),
+  };
 }
 
 export const tab = (page, name) => page.getByRole('tab', { name, exact: true });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { eventually } from '../../testing/eventually';
 import { fill, launchApp, seeScreen, tap } from './support/app';
 import { setUpBackend } from './support/backend';
@@ -60,9 +60,12 @@ test('Resend is disabled for 60 s after each send, and only the newest code work
   expect(screen.getByRole('button', waiting)).toBeOnTheScreen();
 
   await passTime(60);
-  await tap('Resend code');
+  const resend = await screen.findByRole('button', { name: 'Resend code', disabled: false });
+  fireEvent.press(resend);
+  fireEvent.press(resend);
   expect(await screen.findByRole('button', waiting)).toBeOnTheScreen();
   const second = await mailedCode(2);
+  expect(phone.requests.filter((request) => request.endsWith('reset-code'))).toHaveLength(2);
 
   await tryCode(first === second ? otherThan(second) : first);
   await screen.findByText('Wrong code');

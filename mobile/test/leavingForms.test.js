@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { fill, launchApp, seeScreen, tap } from './support/app';
 import { setUpBackend } from './support/backend';
 
@@ -38,3 +39,23 @@ test.each(FORMS)(
     expect(await seeScreen(before)).toBeOnTheScreen();
   },
 );
+
+if (Platform.OS === 'android') {
+  const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  test('Android’s back button asks too, from either tab, and a second press means keep editing', async () => {
+    await launchApp(backend, await backend.signUp());
+    await tap('Add a device');
+    await fill('Pairing code', 'TYPED');
+    pressBack();
+    await seeScreen(QUESTION);
+    pressBack();
+    await waitFor(() => expect(screen.queryByText(QUESTION)).toBeNull());
+
+    await tap('Scan', 'tab');
+    await screen.findByTestId('camera');
+    pressBack();
+    await tap('Discard');
+    expect(await seeScreen('Devices')).toBeOnTheScreen();
+  });
+}

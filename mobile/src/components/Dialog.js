@@ -4,6 +4,7 @@ import { usePalette } from '../hooks/usePalette';
 import { radius, space } from '../utils/theme';
 import { Button } from './Button';
 import { FieldError } from './FieldError';
+import { FocusTrap } from './FocusTrap';
 import { Text } from './Text';
 
 /** The app's one dialog: a question with two answers. `danger` makes the confirming one red. */
@@ -20,36 +21,38 @@ export function Dialog(props) {
         onDismiss={onCancel}
         style={[styles.dialog, { borderColor: palette.border }]}
       >
-        <ScrollView
+        <FocusTrap
           role="alertdialog"
           aria-label={title}
-          style={styles.scroller}
-          contentContainerStyle={styles.content}
+          style={styles.trap}
+          onEscape={busy ? undefined : onCancel}
         >
-          <Text variant="barTitle" role="heading" aria-level={2}>
-            {title}
-          </Text>
-          {message ? <Text color={palette.muted}>{message}</Text> : null}
-          {children}
-          <FieldError message={error} />
-          <View style={styles.answers}>
-            <Button
-              label={cancelLabel}
-              variant="tinted"
-              color={palette.muted}
-              disabled={busy}
-              style={styles.answer}
-              onPress={onCancel}
-            />
-            <Button
-              label={confirmLabel}
-              color={danger ? palette.bad : palette.accent}
-              busy={busy}
-              style={styles.answer}
-              onPress={onConfirm}
-            />
-          </View>
-        </ScrollView>
+          <ScrollView contentContainerStyle={styles.content}>
+            <Text variant="barTitle" role="heading" aria-level={2}>
+              {title}
+            </Text>
+            {message ? <Text color={palette.muted}>{message}</Text> : null}
+            {children}
+            <FieldError message={error} />
+            <View style={styles.answers}>
+              <Button
+                label={cancelLabel}
+                variant="tinted"
+                color={palette.text}
+                disabled={busy}
+                style={styles.answer}
+                onPress={onCancel}
+              />
+              <Button
+                label={confirmLabel}
+                color={danger ? palette.bad : palette.accent}
+                busy={busy}
+                style={styles.answer}
+                onPress={onConfirm}
+              />
+            </View>
+          </ScrollView>
+        </FocusTrap>
       </PaperDialog>
     </Portal>
   );
@@ -66,7 +69,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   // Paper gives a dialog's first child a top margin.
-  scroller: { marginTop: 0 },
+  trap: { marginTop: 0, flexShrink: 1 },
   content: { gap: space.md, padding: space.xl },
   answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.sm },
   answer: { flexGrow: 1, minWidth: 104 },

@@ -1,5 +1,5 @@
-import { useRef } from 'react';
 import { useRemoveDeviceMutation } from '../api/devices';
+import { useOneAtATime } from '../hooks/useOneAtATime';
 import { Dialog } from './Dialog';
 import { LoadLeftOff } from './LoadLeftOff';
 import { NeedsInternet } from './NeedsInternet';
@@ -7,15 +7,10 @@ import { NeedsInternet } from './NeedsInternet';
 /** The device's screens close by themselves once it has left the store. */
 export function RemoveDeviceDialog({ device, visible, onClose }) {
   const [removeDevice, { isLoading, error, reset }] = useRemoveDeviceMutation();
-  // `isLoading` lags a render behind, which is long enough for the second half of a double tap.
-  const removing = useRef(false);
-
-  async function remove() {
-    if (removing.current || !visible) return;
-    removing.current = true;
-    await removeDevice(device.id);
-    removing.current = false;
-  }
+  const remove = useOneAtATime(async () => {
+    // A cancelled dialog still takes taps while it fades.
+    if (visible) await removeDevice(device.id);
+  });
 
   return (
     <Dialog

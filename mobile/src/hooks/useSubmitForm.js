@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import { useOneAtATime } from './useOneAtATime';
 
 /**
  * A react-hook-form checked by a zod schema, plus `submit()`, `busy` and `refusal`.
@@ -10,8 +10,6 @@ import { useForm } from 'react-hook-form';
 export function useSubmitForm({ schema, defaultValues, onSubmit, fieldOfRefusal = {} }) {
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
   const { errors, isSubmitting } = form.formState;
-  // State lags a render behind, which is long enough for the second half of a double tap.
-  const submitting = useRef(false);
 
   async function send(values) {
     try {
@@ -23,15 +21,7 @@ export function useSubmitForm({ schema, defaultValues, onSubmit, fieldOfRefusal 
     }
   }
 
-  async function submit() {
-    if (submitting.current) return;
-    submitting.current = true;
-    await form
-      .handleSubmit(send)()
-      .finally(() => {
-        submitting.current = false;
-      });
-  }
+  const submit = useOneAtATime(form.handleSubmit(send));
 
   return { ...form, submit, busy: isSubmitting, refusal: errors.root?.message };
 }

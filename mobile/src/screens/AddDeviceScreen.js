@@ -73,7 +73,7 @@ export function AddDeviceScreen({ navigation }) {
             tabBarHideOnKeyboard: true,
             tabBarInactiveTintColor: colors.muted,
             tabBarLabelPosition: 'below-icon',
-            tabBarLabelStyle: { fontSize: 12 },
+            tabBarLabelStyle: { fontFamily: 'System', fontSize: 12 },
             tabBarStyle: { height: size.bar + space.xs + insets.bottom },
           }}
         >

@@ -28,7 +28,7 @@ export function ChangePasswordScreen({ navigation }) {
   return (
     <Screen title="Change password" contentStyle={{ gap: space.lg }}>
       <NeedsInternet job="changing the password" />
-      <Text color={colors.muted}>You stay signed in here, and are signed out everywhere else.</Text>
+      <Text color={colors.muted}>A new password signs out your other phones.</Text>
       <PasswordField
         form={form}
         name="currentPassword"

@@ -65,7 +65,7 @@ export function DeleteAccountScreen() {
         form={form}
         name="word"
         label="Type DELETE"
-        hint="The button works once you have typed it."
+        hint="The word DELETE unlocks the button below."
         next="password"
         autoCapitalize="characters"
         autoComplete="off"

@@ -37,7 +37,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
   return (
     <AuthScreen
       title="Forgot password"
-      intro={`We will e-mail you a ${LIMITS.resetCodeLength}-digit code to choose a new one with.`}
+      intro={`We will e-mail you a ${LIMITS.resetCodeLength}-digit code. With it, you can choose a new password.`}
       footer={footer}
     >
       <EmailField form={form} />

@@ -37,17 +37,18 @@ function ValueCard({ field, value, atMs, color, nowMs }) {
 
 export function SensorDetailScreen({ route }) {
   const device = usePolledDevice(route.params.deviceId);
-  const { reachable } = useDeviceStatus(device);
+  const { reachable, presence } = useDeviceStatus(device);
   const nowMs = useServerNow();
   const sensor = device.sensor?.accepted ? device.sensor : null;
   const values = sensor ? sensorValuesOf(sensor, { nowMs, reachable }) : [];
 
+  // Nothing here takes the focus, so the page itself must, or a keyboard could not scroll it.
   return (
-    <Screen title="Sensor">
+    <Screen title="Sensor" tabIndex={0}>
       <OfflineBanner />
       <View>
         <Text variant="cardTitle">{device.name}</Text>
-        <Text variant="meta">{describePresence(device, nowMs)}</Text>
+        {presence !== 'online' && <Text variant="meta">{describePresence(device, nowMs)}</Text>}
       </View>
       {sensor && hasLowBattery(sensor) && (
         <Banner

@@ -1,5 +1,6 @@
 import { LIMITS, SECOND_MS } from '@smart-cable/contract';
 import { useSendResetCodeMutation } from '../../api/account';
+import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useToast } from '../../hooks/useToast';
 import { Button } from '../Button';
@@ -10,11 +11,11 @@ export function ResendButton({ sent: { email, resendAtMs }, onSent }) {
   const [sendResetCode, { isLoading }] = useSendResetCodeMutation();
   const waitMs = Math.min(resendAtMs - useServerNow(), LIMITS.resetCodeResendMs);
 
-  async function resend() {
+  const resend = useOneAtATime(async () => {
     const { data, error } = await sendResetCode({ email });
-    toast(error?.message ?? 'A new code is on its way. Use the newest one');
+    toast(error?.message ?? 'New code requested. Use the newest e-mail');
     if (data) onSent(data);
-  }
+  });
 
   return (
     <Button

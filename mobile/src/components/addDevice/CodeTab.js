@@ -26,7 +26,7 @@ function CameraRefusal() {
         alert
         icon={CameraOff}
         color={colors.caution}
-        message="Scanning needs the camera, which this app may not use. Allow it in the settings, or type the code below."
+        message="Scanning needs the camera, and access to it is off. Allow it in the settings, or type the code below."
       />
       <Button
         variant="link"

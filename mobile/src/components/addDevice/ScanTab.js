@@ -1,5 +1,6 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
+import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectForeground } from '../../store/connectivity';
 import { LoadingState } from '../States';
@@ -9,6 +10,7 @@ import { Scanner } from './Scanner';
 export function ScanTab({ camera: { granted, ask }, onCode, onRefused }) {
   const focused = useIsFocused();
   const foreground = useSelector(selectForeground);
+  const [starting, setStarting] = useState(false);
 
   // Not tied to `foreground`: Android's own prompt sends the app to the background and back.
   useFocusEffect(
@@ -17,6 +19,9 @@ export function ScanTab({ camera: { granted, ask }, onCode, onRefused }) {
     }, [granted, ask, onRefused]),
   );
 
-  if (!focused || !foreground) return null;
-  return granted ? <Scanner onCode={onCode} /> : <LoadingState label="Asking for the camera" />;
+  // On the web, expo-camera never stops a camera that is unmounted while it is still starting.
+  const mustStay = Platform.OS === 'web' && starting;
+  if (!(focused && foreground) && !mustStay) return null;
+  if (!granted) return <LoadingState label="Asking for the camera" />;
+  return <Scanner onCode={onCode} onStarting={setStarting} />;
 }

@@ -16,16 +16,20 @@ const QR_ONLY = { barcodeTypes: ['qr'] };
 const CORNERS =
   'M2 20V10a8 8 0 0 1 8-8h10M80 2h10a8 8 0 0 1 8 8v10M98 80v10a8 8 0 0 1-8 8H80M20 98H10a8 8 0 0 1-8-8V80';
 
-/** The viewfinder. It calls `onCode` once, and with nothing but a pairing code. */
-export function Scanner({ onCode }) {
+/**
+ * The viewfinder. It calls `onCode` once, and with nothing but a pairing code. `onStarting` is told
+ * whether the camera is still on its way up.
+ */
+export function Scanner({ onCode, onStarting }) {
   const [foreign, setForeign] = useState(false);
   const [failed, setFailed] = useState(false);
   // The camera reports a code on every frame that shows it.
   const fired = useRef(false);
 
   useEffect(() => {
+    onStarting(!failed);
     if (!failed) loadQrDecoder().catch(() => setFailed(true));
-  }, [failed]);
+  }, [failed, onStarting]);
 
   function read({ data }) {
     if (fired.current) return;
@@ -57,6 +61,7 @@ export function Scanner({ onCode }) {
           barcodeScannerSettings={QR_ONLY}
           style={StyleSheet.absoluteFill}
           onBarcodeScanned={read}
+          onCameraReady={() => onStarting(false)}
           onMountError={() => setFailed(true)}
         />
         <View aria-hidden style={styles.target}>

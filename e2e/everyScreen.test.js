@@ -1,0 +1,158 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import QRCode from 'qrcode';
+import { MESSAGES } from '#contract';
+import { button, field, openDevice, signIn, startApp } from './support/app.js';
+import { WIDTHS } from './support/browser.js';
+import { cameraShowing, tab } from './support/camera.js';
+import { checkScreen } from './support/checks.js';
+import { choose, heaterMonth, openGraphs, startWithReadings } from './support/graphs.js';
+
+const LONG_EMAIL = 'a.rather.long.address.of.one.owner@household.example.com';
+const LONG_NAME = 'Chest freezer behind the workshop bench';
+const FULL_SENSOR = {
+  temperatureC: -18.5,
+  humidityPct: 48,
+  airQualityIndex: 112,
+  co2Ppm: 1240,
+  batteryPct: 10,
+};
+
+/** Sheets slide and dialogs fade, and half-way there their size and contrast are not their own. */
+const comeToRest = (locator) =>
+  locator.evaluate(async (element) => {
+    const layersOf = (node) => (node ? [node, ...layersOf(node.parentElement)] : []);
+    const pose = () =>
+      layersOf(element)
+        .map((layer) => layer.style.cssText)
+        .join();
+    for (let stillFrames = 0; stillFrames < 10;) {
+      const before = pose();
+      await new Promise(requestAnimationFrame);
+      stillFrames = pose() === before ? stillFrames + 1 : 0;
+    }
+  });
+
+/** Taps the buttons in turn, waits for the text `shown`, and checks the screen under `name`. */
+async function visit(page, name, buttons, shown) {
+  for (const label of buttons) await button(page, label).tap();
+  await comeToRest(page.getByText(shown, { exact: true }).filter({ visible: true }).first());
+  await checkScreen(page, name);
+}
+
+async function answer(page, label) {
+  await button(page, label).tap();
+  await page.getByRole('alertdialog').waitFor({ state: 'hidden' });
+}
+
+const TOURS = {
+  async 'the signed-out screens and the backend’s pages'(t, width) {
+    const { page } = await startApp(t, { width });
+    await visit(page, 'sign-in', [], 'Forgot password?');
+    await visit(page, 'sign-up', ['Sign up'], 'Create account');
+    await visit(page, 'forgot', ['Sign in', 'Forgot password?'], 'Send code');
+    await field(page, 'E-mail').fill(LONG_EMAIL);
+    await visit(page, 'forgot-discard', ['Back to sign in'], 'Keep editing');
+    await answer(page, 'Keep editing');
+    await visit(page, 'forgot-code', ['Send code'], 'Check your e-mail');
+    await visit(
+      page,
+      'forgot-mistakes',
+      ['Set new password'],
+      'Enter the 6-digit code from the e-mail',
+    );
+
+    for (const name of ['privacy', 'support']) {
+      await page.goto(`/${name}`);
+      await checkScreen(page, name);
+      assert.equal(await page.evaluate(() => document.documentElement.scrollWidth), width);
+    }
+  },
+
+  async 'Add Device'(t, width) {
+    const camera = await cameraShowing(t, await QRCode.toString('Menu', { type: 'svg' }));
+    const { world, page, context, allowFailure } = await startApp(t, { width, ...camera });
+    await signIn(page, await world.signUp());
+    await visit(page, 'list-empty', [], MESSAGES.noDevices);
+    await visit(page, 'add-scan', ['Add a device'], MESSAGES.notADeviceCode);
+    await tab(page, 'Enter code').tap();
+    await visit(page, 'add-code', [], '0 / 12');
+
+    allowFailure(/devices .*409/);
+    await field(page, 'Pairing code').fill('WWWWWWWWWWWW');
+    await field(page, 'Name').fill(LONG_NAME);
+    await visit(page, 'add-refused', ['Add'], 'Code not valid or already in use');
+    await visit(page, 'add-discard', ['Back'], 'Keep editing');
+    await answer(page, 'Discard');
+
+    await context.clearPermissions();
+    await button(page, 'Add a device').tap();
+    await tab(page, 'Scan').tap();
+    await visit(page, 'add-no-camera', [], 'Open settings');
+  },
+
+  async 'a device’s screens, sheet, menu and dialog'(t, width) {
+    const { world, page, context, allowFailure } = await startApp(t, { width });
+    const { owner, device, hardware } = await world.pairedCable();
+    await owner.patch(`/devices/${device.id}`, { name: LONG_NAME, description: 'Meat and bread' });
+    await hardware.set({ sensor: FULL_SENSOR });
+    await world.settle();
+    await signIn(page, owner);
+    await visit(page, 'list', [], LONG_NAME);
+    await openDevice(page, { name: LONG_NAME });
+    await checkScreen(page, 'detail');
+
+    const sensorCard = page.getByRole('button', { name: /^Sensor: / });
+    await sensorCard.scrollIntoViewIfNeeded();
+    await checkScreen(page, 'detail-sensor');
+    await sensorCard.tap();
+    await visit(page, 'sensor', [], 'Temperature');
+    await visit(page, 'edit', ['Back', 'Edit device'], 'Save');
+
+    await visit(page, 'cutoff-sheet', ['Back', 'Timed cut-off'], 'Cut power for 30 min');
+    await visit(page, 'cutoff-running', ['Cut power for 30 min'], 'Cancel cut-off');
+    await visit(page, 'menu', ['More options'], 'Remove device');
+    await visit(page, 'remove', ['Remove device'], 'Remove');
+    await answer(page, 'Cancel');
+
+    allowFailure(/ERR_INTERNET_DISCONNECTED/);
+    await context.setOffline(true);
+    await visit(page, 'detail-offline', [], MESSAGES.noInternet);
+    await sensorCard.tap();
+    await visit(page, 'sensor-offline', [], 'Temperature');
+    await visit(page, 'edit-offline', ['Back', 'Edit device', 'Save'], MESSAGES.noConnection);
+  },
+
+  async 'both kinds of graph and their table'(t, width) {
+    const { page } = await startWithReadings(t, heaterMonth(), { width });
+    await openGraphs(page);
+    await choose(page, '24 h', 'Power');
+    await checkScreen(page, 'graph-line');
+    await choose(page, '30 d', 'Energy');
+    await checkScreen(page, 'graph-bars');
+    await page.getByRole('button', { name: /table/i }).tap();
+    await page.getByRole('table').waitFor();
+    await checkScreen(page, 'graph-table');
+  },
+
+  async 'the account’s screens'(t, width) {
+    const { world, page } = await startApp(t, { width });
+    const owner = await world.signUp(LONG_EMAIL);
+    const device = await owner.pair(await world.addCable());
+    await owner.post(`/devices/${device.id}/commands`, { type: 'relay_off' });
+    await world.settle();
+    await signIn(page, owner);
+    await visit(page, 'account', ['My account'], LONG_EMAIL);
+    await visit(page, 'password', ['Change Password'], 'Save password');
+    await visit(page, 'password-mistakes', ['Save password'], 'Enter your password');
+    await visit(page, 'delete', ['Back', 'Delete Account'], 'This cannot be undone');
+    await field(page, 'Type DELETE').fill('DELETE');
+    await visit(page, 'delete-mistakes', ['Delete my account'], 'Enter your password');
+  },
+};
+
+for (const width of WIDTHS) {
+  describe(`${width} wide, nothing overflows and axe-core finds nothing serious on`, () => {
+    for (const [name, tour] of Object.entries(TOURS)) test(name, (t) => tour(t, width));
+  });
+}
