@@ -1,6 +1,6 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Timer from 'lucide-react-native/icons/timer';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { DeviceSummary } from '../components/detail/DeviceSummary';
@@ -17,7 +17,7 @@ import { Screen } from '../components/Screen';
 import { SensorCard } from '../components/SensorCard';
 import { useDeviceStatus, usePolledDevice } from '../hooks/useDevice';
 import { useRelay } from '../hooks/useRelay';
-import { colors } from '../utils/theme';
+import { colors, space } from '../utils/theme';
 
 export function DeviceDetailScreen({ navigation, route }) {
   const { deviceId } = route.params;
@@ -25,6 +25,7 @@ export function DeviceDetailScreen({ navigation, route }) {
   const status = useDeviceStatus(device);
   const relay = useRelay(device, status);
   const [sheetOpen, setSheetOpen] = useState(false);
+  const dropSheet = useCallback(() => setSheetOpen(false), []);
 
   return (
     <>
@@ -39,6 +40,7 @@ export function DeviceDetailScreen({ navigation, route }) {
               label="Timed cut-off"
               variant="tinted"
               icon={Timer}
+              style={styles.shortcut}
               color={colors.caution}
               disabled={Boolean(relay.obstacle)}
               accessibilityHint={relay.obstacle ?? undefined}
@@ -48,6 +50,7 @@ export function DeviceDetailScreen({ navigation, route }) {
               label="Graphs"
               variant="tinted"
               icon={ChartLine}
+              style={styles.shortcut}
               onPress={() => navigation.navigate('Graphs', { deviceId })}
             />
           </EvenRow>
@@ -62,11 +65,14 @@ export function DeviceDetailScreen({ navigation, route }) {
           content={CutoffForm}
           device={device}
           relay={relay}
-          onClosed={() => setSheetOpen(false)}
+          onClosed={dropSheet}
         />
       ) : null}
     </>
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1 } });
+const styles = StyleSheet.create({
+  page: { flex: 1 },
+  shortcut: { flexGrow: 1, paddingHorizontal: space.xs },
+});

@@ -43,7 +43,7 @@ export function progressOfCommand(command, { nowMs, link }) {
   const { type, durationMin, origin, errorCode, status } = command;
   const open = isUnfinished(command) && commandStatusOf(command, nowMs) === 'timed_out';
   // Back from the background, a command is overdue only because nobody was listening.
-  const overduePhase = link === 'online' ? 'checking' : 'timed_out';
+  const overduePhase = link === 'online' || link === 'connecting' ? 'checking' : 'timed_out';
   return {
     type,
     durationMin,

@@ -5,7 +5,7 @@ import { toMs } from './time';
 function obstacleOf({ link, presence }) {
   if (link === 'no_internet') return 'Switching needs an internet connection.';
   if (link === 'no_backend') return 'Switching needs the server to answer.';
-  if (presence === 'unknown') return 'Checking whether the device is online…';
+  if (link === 'connecting' || presence === 'unknown') return 'Checking on the device…';
   return presence === 'online' ? null : 'Switching needs the device to be online.';
 }
 

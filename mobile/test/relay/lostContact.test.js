@@ -7,6 +7,7 @@ import {
   countRequests,
   openHeater,
   passTime,
+  POLL_DEVICE,
   POST_COMMAND,
   seeConfirmed,
   seeRelay,
@@ -131,11 +132,13 @@ test('a time-out is told once, although first the app and then the backend decla
 test('a command confirmed while the app was in the background never shows as timed out', async () => {
   await openHeater(backend);
   const status = phone.holdReply(WAIT_FOR_STATUS);
+  const poll = phone.holdReply(POLL_DEVICE);
   await tapToggle();
   await status.arrived;
   await passTime(backend, 90);
   expect(screen.getByText('Checking')).toBeOnTheScreen();
   status.release();
+  poll.release();
 
   await seeConfirmed();
   expect(spokenOutcomes()).toEqual(['Turn off: confirmed.']);

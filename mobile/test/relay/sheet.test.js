@@ -106,6 +106,13 @@ test('with the keyboard up the sheet rises, takes the first tap, and puts the ke
   await seeConfirmed();
 });
 
+test('the screen is given back even if the keyboard interrupts the closing sheet', async () => {
+  await openSheet();
+  act(() => screen.UNSAFE_getByType(BottomSheet).props.onAnimate(0, -1));
+  await tapToggle();
+  await seeRelay('Off');
+});
+
 test('the back button closes the sheet first and the screen second, and sends nothing', async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   const pressBack = () => act(() => listen.mock.calls.at(-1)[1]());

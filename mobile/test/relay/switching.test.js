@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { findCard, openDevice, relaunchApp, tap } from '../support/app';
 import { setUpBackend } from '../support/backend';
 import { phone } from '../support/phone';
@@ -96,13 +96,9 @@ test('a command for a cable that has just dropped off fails without claiming to 
 
 test('a double tap sends one command', async () => {
   const { storedCommands } = await openHeater(backend);
-  const control = toggle();
-  const { onClick } = control.props;
-  const accepted = phone.holdReply(POST_COMMAND);
-  fireEvent.press(control);
-  onClick({ nativeEvent: {} });
-  await accepted.arrived;
-  accepted.release();
+  const { onClick } = toggle().props;
+  // Both before the next render, which would disable the toggle.
+  act(() => [1, 2].forEach(() => onClick({ nativeEvent: {} })));
   await seeConfirmed();
   expect(await storedCommands()).toHaveLength(1);
   expect(phone.haptics).toEqual(['medium', 'success']);

@@ -48,6 +48,7 @@ export function RelayCard({ device, status, relay }) {
         {known ? (
           <RelaySwitch
             on={on}
+            current={relay.current}
             busy={relay.busy}
             whyNot={relay.whyNot}
             onPress={() => relay.send({ type: on ? 'relay_off' : 'relay_on' })}

@@ -17,7 +17,7 @@ const SLIDE = { duration: 160 };
 const TRACK_COLORS = [colors.outline, colors.good];
 
 /** It never moves by itself: a tap only asks, and `on` says where the knob is. */
-export function RelaySwitch({ on, busy, whyNot, onPress }) {
+export function RelaySwitch({ on, current, busy, whyNot, onPress }) {
   const position = useDerivedValue(() => withTiming(on ? 1 : 0, SLIDE));
   const track = useAnimatedStyle(() => ({
     backgroundColor: interpolateColor(position.get(), [0, 1], TRACK_COLORS),
@@ -32,7 +32,7 @@ export function RelaySwitch({ on, busy, whyNot, onPress }) {
       aria-busy={busy}
       accessibilityHint={whyNot ?? undefined}
       disabled={Boolean(whyNot)}
-      style={[styles.round, whyNot ? !busy && styles.disabled : on && styles.glow]}
+      style={[styles.round, whyNot ? !busy && styles.disabled : on && current && styles.glow]}
       onPress={onPress}
     >
       <Animated.View style={[styles.round, styles.track, track]}>

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -9,6 +9,7 @@ import { Button } from '../Button';
 import { Text } from '../Text';
 
 const SLIDE = { duration: 250 };
+const GONE_AFTER_MS = 2 * SLIDE.duration;
 // By default the sheet is one slider to a screen reader, which hides everything in it.
 const UNSPOKEN = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
 
@@ -19,7 +20,6 @@ const Backdrop = (props) => (
     appearsOnIndex={0}
     disappearsOnIndex={-1}
     opacity={0.65}
-    onPress={Keyboard.dismiss}
   />
 );
 
@@ -38,7 +38,17 @@ const Handle = () => <View style={styles.handle} />;
 export function Sheet({ title, onClosed, content: Content, ...contentProps }) {
   const sheet = useRef(null);
   const insets = useSafeAreaInsets();
+  const [leaving, setLeaving] = useState(false);
   useAnnouncement(title);
+
+  // The library skips `onClose` if the keyboard or the content changes while the sheet slides out,
+  // which would leave the screen under it locked.
+  useEffect(() => {
+    if (!leaving) return undefined;
+    Keyboard.dismiss();
+    const timer = setTimeout(onClosed, GONE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [leaving, onClosed]);
 
   function close() {
     Keyboard.dismiss();
@@ -54,6 +64,9 @@ export function Sheet({ title, onClosed, content: Content, ...contentProps }) {
       ref={sheet}
       {...UNSPOKEN}
       enablePanDownToClose
+      // Room for dragging past the top is also room for a browser to scroll the sheet out of place.
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       enableBlurKeyboardOnGesture
       keyboardBehavior="interactive"
       keyboardBlurBehavior="restore"
@@ -64,6 +77,7 @@ export function Sheet({ title, onClosed, content: Content, ...contentProps }) {
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onAnimate={(_fromIndex, toIndex) => setLeaving(toIndex === -1)}
       onClose={onClosed}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">

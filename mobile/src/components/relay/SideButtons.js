@@ -1,4 +1,4 @@
-import { colors } from '../../utils/theme';
+import { colors, space } from '../../utils/theme';
 import { Button } from '../Button';
 import { EvenRow } from './EvenRow';
 
@@ -6,6 +6,7 @@ import { EvenRow } from './EvenRow';
 export function SideButtons({ relay, onLabel, offLabel, offColor }) {
   const propsFor = (type) => ({
     variant: 'tinted',
+    style: { flexGrow: 1, paddingHorizontal: space.xs },
     disabled: Boolean(relay.whyNot),
     accessibilityHint: relay.whyNot ?? undefined,
     onPress: () => relay.send({ type }),
