@@ -11,7 +11,12 @@ function follows(earlier, at, wh) {
   return riseWh >= 0 && riseWh * HOUR_MS <= HIGHEST_LOAD_W * (at - earlier.at + COUNTER_LAG_MS);
 }
 
-const mayBeNoise = (jump, at) => jump.toZero || at - jump.at <= GLITCH_WINDOW_MS;
+const mayBeNoise = (jump, at) => jump.wh === 0 || at - jump.at <= GLITCH_WINDOW_MS;
+
+// A jump up is undone only by coming back down. One that stays would otherwise become believable,
+// and be booked as use, just by the passing of time.
+const undoes = (jump, at, wh) =>
+  follows(jump.from, at, wh) && (jump.wh < jump.from.wh || wh < jump.wh);
 
 /**
  * Takes one counter reading. A counter is `{ at, wh, jumps? }`, where `jumps` are those that may
@@ -23,7 +28,7 @@ export function followCounter(counter, at, wh) {
   if (counter === null) return { counter: next, since: null };
 
   const jumps = counter.jumps?.filter((jump) => mayBeNoise(jump, at));
-  const noise = jumps?.find((jump) => follows(jump.from, at, wh));
+  const noise = jumps?.find((jump) => undoes(jump, at, wh));
   if (noise) {
     // Going back to where an earlier jump landed does not move the counter on from that jump.
     if (noise !== jumps[0] && wh === noise.from.wh) next.jumps = [jumps[0]];
@@ -37,7 +42,7 @@ export function followCounter(counter, at, wh) {
 
   // Of several jumps in a row, the first and the last are kept: the counter may come back to where
   // it was before them all, or the first was a real reset and only the last is noise.
-  const jump = { from: { at: counter.at, wh: counter.wh }, at, toZero: wh === 0 };
+  const jump = { from: { at: counter.at, wh: counter.wh }, at, wh };
   next.jumps = jumps?.length ? [jumps[0], jump] : [jump];
   return { counter: next, since: null };
 }

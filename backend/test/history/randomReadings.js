@@ -28,6 +28,7 @@ const FAULTS = {
   spike: (wh) => [wh, wh + 900_000],
   stepBack: (wh) => [wh, Math.max(0, wh - 2)],
   reset: () => [0, 0],
+  hop: (wh) => [wh + 4000, wh + 4000],
   jump: (wh) => [wh + 3_000_000, wh + 3_000_000],
 };
 

@@ -20,7 +20,8 @@ function countedPairs(counts) {
   counts.slice(1).forEach((count, index) => {
     const previous = counts[index];
     jumps = jumps.filter(({ to }) => to.wh === 0 || count.at - to.at <= 15 * MINUTE_MS);
-    const undone = jumps.findIndex(({ from }) => believable(from, count));
+    const stillUp = ({ from, to }) => from.wh < to.wh && to.wh <= count.wh;
+    const undone = jumps.findIndex((jump) => believable(jump.from, count) && !stillUp(jump));
     const from = undone >= 0 ? jumps[undone].from : previous;
 
     if (!believable(from, count)) {
