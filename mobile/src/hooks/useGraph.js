@@ -12,16 +12,23 @@ const { useQueryState, useQuerySubscription } = historyApi.endpoints.getGraph;
 
 /**
  * The graph of exactly this choice, kept fresh while the screen is in view. One seen before is
- * there at once, and stays when a refresh fails.
+ * there at once, and stays when a refresh fails. It is `aged` if it has missed a poll.
  */
 export function useGraph({ deviceId, period, metric }) {
   const choice = { deviceId, period, metric, tz: useTimeZone() };
   // Read apart from the subscription, so that the graph stays drawn while polling is paused.
   const { refetch } = useQuerySubscription(choice, usePolling(GRAPH_POLL_MS));
-  const { currentData, error, isFetching, fulfilledTimeStamp } = useQueryState(choice);
+  const {
+    currentData,
+    error,
+    isFetching,
+    fulfilledTimeStamp: fetchedPhoneMs,
+  } = useQueryState(choice);
 
   const current = useSelector((state) => selectNowMs(state) < currentData?.endMs);
   const graph = useMemo(() => currentData && { ...currentData, current }, [currentData, current]);
 
-  return { graph, error, busy: isFetching, fetchedPhoneMs: fulfilledTimeStamp, retry: refetch };
+  const aged = useSelector(({ clock }) => clock.phoneMs - fetchedPhoneMs > 2 * GRAPH_POLL_MS);
+
+  return { graph, error, busy: isFetching, aged, fetchedPhoneMs, retry: refetch };
 }

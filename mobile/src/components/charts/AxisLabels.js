@@ -25,8 +25,9 @@ export function AxisLabels({ graph, layout }) {
   const wideGaps = runsOf(graph.slots).filter(
     ({ gap, slots }) => gap && slots.length * slotWidth >= WORD_WIDTH,
   );
-  // Between the lowest two grid lines, so that none strikes it through.
-  const gapTop = (y(ticks[0].value) + y(ticks[1].value) - LINE_HEIGHT) / 2;
+  // Halfway between two grid lines, so that none strikes it through.
+  const above = Math.floor(ticks.length / 2);
+  const gapTop = (y(ticks[above - 1].value) + y(ticks[above].value) - LINE_HEIGHT) / 2;
 
   return (
     <>

@@ -57,6 +57,7 @@ function EnergySummary({ graph }) {
           {
             caption: unit === 'hour' ? 'Hours with data' : 'Days with data',
             figure: `${recorded.length} of ${slots.length}`,
+            detail: `${slots.length - recorded.length || 'None'} missing`,
           },
         ]}
       />

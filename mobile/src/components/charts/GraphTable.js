@@ -5,6 +5,8 @@ import { formatFigure, QUANTITIES } from '../../utils/quantities';
 import { colors, space, tabularDigits } from '../../utils/theme';
 import { Text } from '../Text';
 
+const UNBREAKABLE_DASH = '\u2060–\u2060';
+
 const BAR_COLUMNS = { value: 'Energy' };
 const LINE_COLUMNS = { min: 'Lowest', value: 'Average', max: 'Highest' };
 
@@ -15,7 +17,7 @@ function SlotRow({ graph, slot, columns }) {
   return (
     <View role="row" accessible aria-label={spoken} style={[styles.row, styles.ruled]}>
       <Text role="rowheader" variant="meta" color={colors.text} style={styles.span}>
-        {wordsFor(graph, slot).span}
+        {wordsFor(graph, slot).span.replace('–', UNBREAKABLE_DASH)}
       </Text>
       {hasData(slot) ? (
         Object.keys(columns).map((key) => (

@@ -1,7 +1,7 @@
 import Table from 'lucide-react-native/icons/table';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { useGraph } from '../../hooks/useGraph';
 import { selectLink } from '../../store/connectivity';
@@ -24,19 +24,23 @@ const unplacedNote = ({ field, unplacedKWh }) =>
 
 /** The panel for one choice of period and metric, with the notes around it. */
 export function GraphView({ deviceId, period, metric }) {
-  const { graph, error, busy, fetchedPhoneMs, retry } = useGraph({ deviceId, period, metric });
+  const { graph, error, busy, aged, fetchedPhoneMs, retry } = useGraph({
+    deviceId,
+    period,
+    metric,
+  });
   const link = useSelector(selectLink);
   const [asTable, setAsTable] = useState(false);
   const [width, setWidth] = useState(0);
 
   const { label, unit } = QUANTITIES[GRAPH_FIELDS[metric]];
   const drawable = Boolean(graph) && !graph.empty;
-  const stale = Boolean(error) || link !== 'online';
+  const stale = Boolean(error) || link === 'no_internet' || link === 'no_backend';
 
   return (
     <>
       {drawable ? <OfflineBanner /> : null}
-      <Card style={styles.panel}>
+      <Card testID="graph-panel" style={styles.panel}>
         <View
           testID="graph-heading"
           style={styles.heading}
@@ -45,6 +49,9 @@ export function GraphView({ deviceId, period, metric }) {
           <Text variant="cardTitle" role="heading" style={styles.title}>
             {unit ? `${label}, ${unit}` : label}
           </Text>
+          {drawable && busy && (aged || stale) ? (
+            <ActivityIndicator aria-label="Updating" color={colors.muted} />
+          ) : null}
           {drawable ? (
             <PanelAction
               label={asTable ? 'Chart' : 'Table'}

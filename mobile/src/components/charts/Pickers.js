@@ -36,6 +36,7 @@ export function MetricPicker({ metric, onChange }) {
           label={QUANTITIES[field].label}
           color={QUANTITIES[field].color}
           selected={choice === metric}
+          style={styles.metric}
           onPress={() => onChange(choice)}
         />
       ))}
@@ -59,5 +60,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.field,
   },
+  // Three to a row, so that a label turning bold moves no other chip.
+  metric: { minWidth: '30%', flexGrow: 1, paddingHorizontal: space.xs },
   chosen: { backgroundColor: colors.accent },
 });

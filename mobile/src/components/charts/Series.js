@@ -4,43 +4,48 @@ import { hasData } from '../../utils/graph';
 import { QUANTITIES } from '../../utils/quantities';
 import { edge } from '../../utils/theme';
 
-// The library is given heights from 0 to 100, because its own axis cannot start above or below 0.
-const FULL_HEIGHT = 100;
-// It leaves this much free above its highest value.
+// The library leaves this much free above its highest value, and draws a line one pixel too high.
 const LIBRARY_HEADROOM = 10;
+const LINE_LIFT = 1;
+// It cuts off what reaches below its 0, which would halve a line or a dot at the foot of the axis.
+const LINE_FOOTROOM = 6;
 
 const DOTTED_SLOT_WIDTH = 24;
 const BAR_SHARE = 0.68;
 const WIDEST_BAR = 44;
 const ZERO_BAR_HEIGHT = 2;
 
-const bareChart = ({ width, height }) => ({
+/** No axes, and values in pixels: the library's own axis cannot start above 0 when there are gaps. */
+const bareChart = (width, height) => ({
   width,
   height,
-  maxValue: FULL_HEIGHT,
+  maxValue: height,
   hideAxesAndRules: true,
+  yAxisExtraHeight: LIBRARY_HEADROOM,
   yAxisLabelWidth: 0,
   yAxisThickness: 0,
   xAxisThickness: 0,
   endSpacing: 0,
   disableScroll: true,
+  // Even with nothing animated, it would otherwise run timers on every frame for four seconds.
+  animationDuration: 0,
 });
 
 export function Line({ graph: { field, slots }, layout }) {
   const { color } = QUANTITIES[field];
-  const { slotWidth, share } = layout;
+  const { width, height, slotWidth, share } = layout;
   const joined = (index) => [slots[index - 1], slots[index + 1]].some((one) => one && hasData(one));
 
   // A point with no neighbour has no line, so it needs a dot to be seen at all.
   const data = slots.map((slot, index) => ({
-    value: hasData(slot) ? share(slot.value) * FULL_HEIGHT : undefined,
+    value: hasData(slot) ? share(slot.value) * height + LINE_FOOTROOM - LINE_LIFT : undefined,
     hideDataPoint: joined(index) && slotWidth < DOTTED_SLOT_WIDTH,
   }));
 
   return (
     <View style={styles.series}>
       <LineChart
-        {...bareChart(layout)}
+        {...bareChart(width, height + LINE_FOOTROOM)}
         data={data}
         spacing={slotWidth}
         initialSpacing={slotWidth / 2}
@@ -58,13 +63,13 @@ export function Line({ graph: { field, slots }, layout }) {
 
 export function Bars({ graph: { field, slots }, layout }) {
   const { color } = QUANTITIES[field];
-  const { slotWidth, share } = layout;
+  const { width, height, slotWidth, share } = layout;
   const barWidth = Math.min(WIDEST_BAR, slotWidth * BAR_SHARE);
   const corner = Math.min(4, barWidth / 3);
 
   const data = slots.map((slot) => {
     if (!hasData(slot)) return { value: 0, frontColor: 'transparent' };
-    const value = share(slot.value) * FULL_HEIGHT;
+    const value = share(slot.value) * height;
     if (!slot.unfinished) return { value, frontColor: color };
     return { value, frontColor: edge(color), barBorderWidth: 1, barBorderColor: color };
   });
@@ -72,7 +77,7 @@ export function Bars({ graph: { field, slots }, layout }) {
   return (
     <View style={styles.series}>
       <BarChart
-        {...bareChart(layout)}
+        {...bareChart(width, height)}
         data={data}
         barWidth={barWidth}
         spacing={slotWidth - barWidth}

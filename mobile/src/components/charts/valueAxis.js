@@ -1,4 +1,4 @@
-const MOST_STEPS = 5;
+const MOST_STEPS = 6;
 const ROUND_FACTORS = [1, 2, 5, 10, 20];
 // Keeps 0.3 / 0.1 from counting as a little less than 3.
 const ROUNDING_SLACK = 1e-9;

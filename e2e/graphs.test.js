@@ -1,0 +1,152 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { MESSAGES } from '#contract';
+import { bodyOf } from '../testing/api.js';
+import { eventually } from '../testing/eventually.js';
+import { button, see } from './support/app.js';
+import { WIDTHS } from './support/browser.js';
+import { checkScreen } from './support/checks.js';
+import {
+  choose,
+  heaterMonth,
+  NOW_MS,
+  openGraphs,
+  pick,
+  spokenSlots,
+  startWithReadings,
+} from './support/graphs.js';
+
+const METRICS = ['Power', 'Voltage', 'Current', 'Power factor', 'Frequency', 'Energy'];
+const GRAPH_CALLS = /\/(history|consumption)\?/;
+
+test('an owner finds out what the heater used last week', async (t) => {
+  const readings = heaterMonth();
+  const { page } = await startWithReadings(t, readings);
+  await openGraphs(page);
+  await choose(page, '7 d', 'Energy');
+
+  const counterAt = (iso) => readings.findLast(({ at }) => at <= Date.parse(iso)).energyKWh;
+  const [weekStart, lost, found, end] = [
+    '2026-01-07T23:00Z',
+    '2026-01-09T22:00Z',
+    '2026-01-12T00:00Z',
+    '2026-01-15T00:00Z',
+  ].map(counterAt);
+  const total = (end - found + lost - weekStart).toFixed(3);
+  await see(page, `${total} kWh total`);
+  await see(page, '5 of 7');
+  const unplaced = (found - lost).toFixed(3);
+  await see(page, `The meter counted ${unplaced} kWh more while the device was out of contact.`);
+
+  await button(page, 'Table').tap();
+  const cells = await page.getByRole('table').getByRole('cell').allTextContents();
+  const figures = cells.filter((cell) => cell !== 'No data').map(Number);
+  assert.deepEqual([cells.length, figures.length], [7, 5]);
+  assert.equal(figures.reduce((sum, kWh) => sum + kWh).toFixed(3), total);
+});
+
+/** Runs in the page: pairs of texts in the panel that lie on top of each other. */
+function findCollisions(panel) {
+  const texts = [...panel.querySelectorAll('[dir=auto]')].map((element) => {
+    const range = document.createRange();
+    range.selectNodeContents(element);
+    return { text: element.textContent, box: range.getBoundingClientRect() };
+  });
+  const overlap = (one, other) =>
+    Math.min(one.right, other.right) > Math.max(one.left, other.left) &&
+    Math.min(one.bottom, other.bottom) > Math.max(one.top, other.top);
+  return texts.flatMap((one, index) =>
+    texts
+      .slice(index + 1)
+      .filter((other) => overlap(one.box, other.box))
+      .map((other) => `${one.text} / ${other.text}`),
+  );
+}
+
+for (const width of WIDTHS) {
+  test(`all 18 graphs and both tables hold, ${width} wide`, async (t) => {
+    const { page } = await startWithReadings(t, heaterMonth(), { width });
+    await openGraphs(page);
+    for (const period of ['24 h', '7 d', '30 d']) {
+      for (const metric of METRICS) {
+        await choose(page, period, metric);
+        const collisions = await page.getByTestId('graph-panel').evaluate(findCollisions);
+        assert.deepEqual(collisions, [], `${period} ${metric}`);
+      }
+    }
+    await checkScreen(page, 'graphs-bars');
+    await choose(page, '24 h', 'Frequency');
+    await checkScreen(page, 'graphs-line');
+    await button(page, 'Table').tap();
+    await checkScreen(page, 'graphs-line-table');
+    await pick(page, 'Energy');
+    await page.getByRole('table', { name: 'Energy by hour' }).waitFor();
+    await checkScreen(page, 'graphs-bars-table');
+  });
+}
+
+test('loading, empty, error and offline each look different', async (t) => {
+  const readings = heaterMonth().map((reading) => ({ ...reading, frequencyHz: null }));
+  const { page, context, world, allowFailure } = await startWithReadings(t, readings);
+  allowFailure(/\/api\/v1\/.* net::ERR_/);
+
+  const held = [];
+  await page.route(GRAPH_CALLS, (route) => held.push(route), { times: 1 });
+  await openGraphs(page);
+  await see(page, 'Loading the graph');
+  await checkScreen(page, 'graphs-loading');
+  await eventually(() => held[0].continue());
+
+  await pick(page, 'Frequency');
+  await see(page, MESSAGES.noRecordedData);
+  await checkScreen(page, 'graphs-empty');
+
+  bodyOf(await world.control.post('/network', { offline: true }), 204);
+  await pick(page, 'Voltage');
+  await see(page, 'The graph could not be loaded');
+  await checkScreen(page, 'graphs-error');
+  bodyOf(await world.control.post('/network', { offline: false }), 204);
+  await button(page, 'Retry').tap();
+  await see(page, 'Average');
+
+  await context.setOffline(true);
+  await see(page, MESSAGES.noInternet);
+  await page.getByText(/^Last updated /).waitFor();
+  await checkScreen(page, 'graphs-kept');
+  await pick(page, 'Current');
+  await see(page, 'No internet');
+  await checkScreen(page, 'graphs-offline');
+  await context.setOffline(false);
+  await see(page, 'Average');
+});
+
+test("an open graph follows a change of the phone's time zone", async (t) => {
+  const { page, context } = await startWithReadings(t, heaterMonth(), { timezoneId: undefined });
+  const phone = await context.newCDPSession(page);
+  const travelTo = (timezoneId) => phone.send('Emulation.setTimezoneOverride', { timezoneId });
+  const seeLastSlot = (span) =>
+    page.getByRole('img', { name: new RegExp(`^${span}, so far`) }).waitFor();
+
+  await travelTo('Europe/Berlin');
+  await openGraphs(page);
+  await seeLastSlot('Today 14:00–15:00');
+  await travelTo('Asia/Kathmandu');
+  await seeLastSlot('Today 1(8:00–19|9:00–20):00');
+
+  await choose(page, '7 d', 'Energy');
+  assert.match((await spokenSlots(page))[0], /^Thu 8 Jan/);
+  await travelTo('Pacific/Auckland');
+  await eventually(async () => assert.match((await spokenSlots(page))[0], /^Fri 9 Jan/));
+});
+
+test('an open graph keeps itself current', async (t) => {
+  const { page, world, device } = await startWithReadings(t, []);
+  await page.clock.install();
+  await openGraphs(page);
+  await see(page, MESSAGES.noRecordedData);
+
+  const reading = { at: new Date(NOW_MS).toISOString(), activePowerW: 1234 };
+  bodyOf(await world.control.post(`/devices/${device.id}/readings`, [reading]), 204);
+  await page.clock.fastForward('00:30');
+  await see(page, '1234 W');
+});
