@@ -24,8 +24,8 @@ function hearRelay({ state, contact, now }, relay) {
   if (relay === state.relay) return;
   if (state.relay !== 'unknown') state.relayChangedAt = now;
   state.relay = relay;
-  // On a Shelly, whatever switches the relay on may also end the timer.
-  if (relay === 'on') contact.timer = null;
+  // On a Shelly, whatever switches the relay may also end the timer.
+  contact.timer = null;
 }
 
 function hear(turn, { report, beforeOrders }) {

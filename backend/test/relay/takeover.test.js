@@ -147,6 +147,18 @@ describe('a Shelly that does not do as its documents suggest', () => {
     assert.equal(scene.plug.relay, 'off');
   });
 
+  test('a timer that was heard before a button press does not confirm a cut-off', async (t) => {
+    const habits = { timerSurvivesReboot: true, powerOnState: 'on' };
+    const scene = await startScene(t, { kind: 'shelly', habits });
+    scene.hardware.loseNext({ outgoing: 3 });
+    const command = await scene.start('timed_cutoff', 5);
+    await scene.world.settle();
+    await scene.reboot({ powerCut: true });
+    await scene.press();
+    assert.equal(scene.plug.timer, null);
+    assert.equal((await scene.read(command)).status, 'sent');
+  });
+
   test('a new cut-off that it refuses leaves the old one', async (t) => {
     const { hardware, run, shows, command } = await startCutoff(t, { kind: 'shelly' });
     await hardware.set({ locked: true });
