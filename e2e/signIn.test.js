@@ -74,3 +74,24 @@ test('the session outlives a reload, but not the tab', async (t) => {
   await seeScreen(nextTab, 'Sign in');
   assert.doesNotMatch(await nextTab.evaluate(() => JSON.stringify(localStorage)), /Kitchen/);
 });
+
+test('leaving a half-filled Sign Up asks first, in a dialog that holds the keyboard', async (t) => {
+  const { page } = await startApp(t);
+  const focused = (name) => button(page, name).and(page.locator(':focus')).waitFor();
+  await button(page, 'Sign up').tap();
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign in').press('Enter');
+
+  await focused('Keep editing');
+  await page.keyboard.press('Tab');
+  await focused('Discard');
+  await page.keyboard.press('Tab');
+  await focused('Keep editing');
+  await page.keyboard.press('Escape');
+  await focused('Sign in');
+  assert.equal(await field(page, 'Password').inputValue(), PASSWORD);
+
+  await page.goBack();
+  await button(page, 'Discard').tap();
+  await seeScreen(page, 'Sign in');
+});

@@ -64,6 +64,9 @@ export function DeviceListScreen({ navigation }) {
         keyExtractor={keyOf}
         renderItem={renderCard}
         initialNumToRender={9}
+        // Small batches keep each frame short on a slow phone.
+        maxToRenderPerBatch={2}
+        updateCellsBatchingPeriod={16}
         windowSize={7}
         contentContainerStyle={styles.cards}
         ListEmptyComponent={
