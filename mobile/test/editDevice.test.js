@@ -101,7 +101,7 @@ describe('Remove device', () => {
   test('Cancel keeps the device', async () => {
     await askToRemove();
     await tap('Cancel');
-    await waitFor(() => expect(screen.queryByText('Remove Kitchen heater?')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Remove Kitchen heater?')).not.toBeOnTheScreen());
     expect(await owner.device(device.id)).toMatchObject({ name: 'Kitchen heater' });
   });
 

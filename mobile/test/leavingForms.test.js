@@ -31,7 +31,7 @@ test.each(FORMS)(
     await tap(back);
     await seeScreen(QUESTION);
     await tap('Keep editing');
-    await waitFor(() => expect(screen.queryByText(QUESTION)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(QUESTION)).not.toBeOnTheScreen());
     expect(screen.getByLabelText(field)).toHaveDisplayValue('TYPED');
 
     await tap(back);
@@ -50,7 +50,7 @@ if (Platform.OS === 'android') {
     pressBack();
     await seeScreen(QUESTION);
     pressBack();
-    await waitFor(() => expect(screen.queryByText(QUESTION)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(QUESTION)).not.toBeOnTheScreen());
 
     await tap('Scan', 'tab');
     await screen.findByTestId('camera');

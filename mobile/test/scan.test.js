@@ -64,7 +64,7 @@ test('permission given in the settings is noticed on return', async () => {
   phone.cameraPermission = 'granted';
   phone.toForeground();
 
-  await waitFor(() => expect(screen.queryByText(EXPLANATION)).toBeNull());
+  await waitFor(() => expect(screen.queryByText(EXPLANATION)).not.toBeOnTheScreen());
   await chooseTab('Scan');
   expect(await findCamera()).toBeOnTheScreen();
 });

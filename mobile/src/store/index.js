@@ -27,6 +27,9 @@ export function createStore() {
         immutableCheck: false,
         serializableCheck: false,
       }).concat(api.middleware),
+    // Batching tells subscribers a frame late. A screen that rendered in that frame would find its
+    // device gone before the parent that guards it had heard.
+    enhancers: (defaults) => defaults({ autoBatch: false }),
     // The state holds tokens, which a browser extension has no business reading.
     devTools: false,
   });
