@@ -32,7 +32,8 @@ export const privacyPage = (config) =>
       'On your phone': {
         'Tokens and last values': `The app keeps its sign-in tokens and your devices’ last known
           values. Signing out clears both.`,
-        Camera: 'Used only to read a pairing code. No picture is kept or sent.',
+        Camera: `Used only to read a pairing code. No picture is kept or sent. The Android app
+          reads it with Google’s ML Kit, which sends Google metrics about its own use.`,
       },
       'Deleting your data': {
         'Remove a device': `Its history, commands and sensor values are gone from the app at once,
