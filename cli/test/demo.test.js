@@ -131,3 +131,10 @@ test('the demo and serve keep out of each other’s data', async (t) => {
   const serve = ['serve', ...ANY_PORTS, '--host', '127.0.0.1', '--data', '.demo-data'];
   assert.match(await terminal.refusal(serve), /is the demo's/);
 });
+
+test('--lan says how to reach the demo from a phone', async (t) => {
+  const demo = await startDemo(openTerminal(t), '--lan');
+  assert.equal((await devicesOf(await signIn(demo.url, demo))).length, NAMES.length);
+  const advice = new RegExp(`open http://\\S+:${new URL(demo.url).port}[^]*Expo Go|on no network`);
+  await eventually(() => assert.match(demo.stderr, advice));
+});
