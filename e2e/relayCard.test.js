@@ -25,6 +25,7 @@ for (const width of WIDTHS) {
     await checkScreen(page, 'relay-failed');
 
     await hardware.set({ behaviour: 'normal', weldedRelay: true });
+    await button(page, 'Timed cut-off').evaluate((element) => element.scrollIntoView());
     await openSheet(page);
     await field(page, 'Hours').fill('24');
     await field(page, 'Minutes').fill('0');
@@ -33,6 +34,7 @@ for (const width of WIDTHS) {
     await button(page, 'Cut power for 24 h').tap();
     await sheet(page).waitFor({ state: 'detached' });
     await seeConfirmed(page);
+    assert.ok((await toggle(page).boundingBox()).y > 0, 'The card is back in view');
 
     await world.advance(11);
     await world.advance(11);

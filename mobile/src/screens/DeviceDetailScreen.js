@@ -1,6 +1,6 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Timer from 'lucide-react-native/icons/timer';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { DeviceSummary } from '../components/detail/DeviceSummary';
@@ -24,13 +24,14 @@ export function DeviceDetailScreen({ navigation, route }) {
   const device = usePolledDevice(deviceId);
   const status = useDeviceStatus(device);
   const relay = useRelay(device, status);
+  const page = useRef(null);
   const [sheetOpen, setSheetOpen] = useState(false);
   const dropSheet = useCallback(() => setSheetOpen(false), []);
 
   return (
     <>
       <View style={styles.page} aria-hidden={sheetOpen} inert={sheetOpen}>
-        <Screen title={device.name} actions={<DeviceActions device={device} />}>
+        <Screen ref={page} title={device.name} actions={<DeviceActions device={device} />}>
           <OfflineBanner />
           <DeviceSummary device={device} status={status} />
           <DeviceWarnings warnings={device.warnings} />
@@ -65,6 +66,7 @@ export function DeviceDetailScreen({ navigation, route }) {
           content={CutoffForm}
           device={device}
           relay={relay}
+          onSent={() => page.current.scrollTo({ y: 0, animated: false })}
           onClosed={dropSheet}
         />
       ) : null}

@@ -36,7 +36,7 @@ function NumberBox({ label, ...props }) {
 }
 
 /** Presets, hours and minutes, and when power will be back. */
-export function CutoffForm({ device, relay, close }) {
+export function CutoffForm({ device, relay, onSent, close }) {
   const [fields, setFields] = useState(fieldsOf(FIRST_CHOICE_MIN));
   // The button can be pressed again while the sheet slides away.
   const [sent, setSent] = useState(false);
@@ -51,6 +51,7 @@ export function CutoffForm({ device, relay, close }) {
   function confirm() {
     setSent(plan);
     relay.send({ type: 'timed_cutoff', durationMin });
+    onSent();
     close();
   }
 
