@@ -124,6 +124,9 @@ test('bars have their true height, an hour of 0 shows, and a gap has no bar', as
       assertNear(Math.max(...heights), share, `the top of bar ${slot}`);
       assertNear(Math.min(...heights), 0, `the foot of bar ${slot}`);
     }
+    const across = ink.map(({ slot }) => slot).filter((slot) => slot > 8 && slot < 11);
+    const middle = (Math.min(...across) + Math.max(...across)) / 2;
+    assert.ok(Math.abs(middle - 9.5) < 0.08, `bar 9 stands over its label, not at ${middle}`);
     const filled = solidHeightsAt(ink, 23.5).filter((height) => height > 0.1 && height < 0.4);
     assert.deepEqual(filled, [], 'the unfinished bar is hollow');
   });

@@ -33,7 +33,7 @@ async function photograph(page, account) {
   await openDevice(page, { name: 'Kitchen heater' });
   await openGraphs(page);
   await choose(page, '24 h', 'Power');
-  const { x, y } = await centreOfSlot(page, 7);
+  const { x, y } = await centreOfSlot(page, 18);
   await page.touchscreen.tap(x, y);
   await tooltip(page).waitFor();
   await save('power');

@@ -65,6 +65,7 @@ export function Bars({ graph: { field, slots }, layout }) {
   const { color } = QUANTITIES[field];
   const { width, height, slotWidth, share } = layout;
   const barWidth = Math.min(WIDEST_BAR, slotWidth * BAR_SHARE);
+  const gap = slotWidth - barWidth;
   const corner = Math.min(4, barWidth / 3);
 
   const data = slots.map((slot) => {
@@ -74,14 +75,15 @@ export function Bars({ graph: { field, slots }, layout }) {
     return { value, frontColor: edge(color), barBorderWidth: 1, barBorderColor: color };
   });
 
+  // The library's own `initialSpacing` counts twice on the web, so the whole row is moved instead.
   return (
-    <View style={styles.series}>
+    <View style={[styles.series, { left: gap / 2 }]}>
       <BarChart
-        {...bareChart(width, height)}
+        {...bareChart(width - gap / 2, height)}
         data={data}
         barWidth={barWidth}
-        spacing={slotWidth - barWidth}
-        initialSpacing={(slotWidth - barWidth) / 2}
+        spacing={gap}
+        initialSpacing={0}
         barBorderTopLeftRadius={corner}
         barBorderTopRightRadius={corner}
         minHeight={ZERO_BAR_HEIGHT}
