@@ -3,6 +3,7 @@ import { addDeviceRequest } from '@smart-cable/contract';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import ScanQrCode from 'lucide-react-native/icons/scan-qr-code';
 import { useCallback, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { useAddDeviceMutation } from '../api/devices';
@@ -39,6 +40,7 @@ function selectFreeName(state) {
 
 export function AddDeviceScreen({ navigation }) {
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const camera = useCameraAccess();
   const [scannedCode, setScannedCode] = useState(null);
   const [addDevice, { data: added }] = useAddDeviceMutation();
@@ -74,7 +76,10 @@ export function AddDeviceScreen({ navigation }) {
             tabBarInactiveTintColor: colors.muted,
             tabBarLabelPosition: 'below-icon',
             tabBarLabelStyle: { fontFamily: 'System', fontSize: 12 },
-            tabBarStyle: { height: size.bar + space.xs + insets.bottom },
+            tabBarStyle: {
+              height: size.bar + space.xs + insets.bottom,
+              paddingHorizontal: Math.max(0, width - size.column) / 2,
+            },
           }}
         >
           <Tabs.Screen name="Scan" options={tab('Scan', ScanQrCode)}>

@@ -3,6 +3,7 @@ import { useSendResetCodeMutation } from '../../api/account';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { useServerNow } from '../../hooks/useServerNow';
 import { useToast } from '../../hooks/useToast';
+import { lightColors } from '../../utils/theme';
 import { Button } from '../Button';
 
 /** Counts down to when the code that was `sent` may be replaced. `onSent` gets the next one. */
@@ -19,10 +20,13 @@ export function ResendButton({ sent: { email, resendAtMs }, onSent }) {
 
   return (
     <Button
-      variant="tinted"
+      variant="link"
+      color={waitMs > 0 ? lightColors.muted : lightColors.accent}
       label={waitMs > 0 ? `Resend code in ${Math.ceil(waitMs / SECOND_MS)} s` : 'Resend code'}
       disabled={waitMs > 0}
       busy={isLoading}
+      // The countdown is there to be read, so it turns grey instead of fading.
+      style={{ opacity: 1 }}
       onPress={resend}
     />
   );
