@@ -33,7 +33,8 @@ export const privacyPage = (config) =>
         'Tokens and last values': `The app keeps its sign-in tokens and your devices’ last known
           values. Signing out clears both.`,
         Camera: `Used only to read a pairing code. No picture is kept or sent. The Android app
-          reads it with Google’s ML Kit, which sends Google metrics about its own use.`,
+          reads it on the phone with Google’s ML Kit. That library counts its own use for Google;
+          the app is built without the part that uploads those counts.`,
       },
       'Deleting your data': {
         'Remove a device': `Its history, commands and sensor values are gone from the app at once,
