@@ -1,4 +1,4 @@
-import { chmodSync, mkdirSync, statSync } from 'node:fs';
+import { chmodSync, existsSync, linkSync, mkdirSync, rmSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { CompiledQuery, sql, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
@@ -58,16 +58,30 @@ function checkIntegrity(database, sizeBytes) {
   return checks.every((check) => database.pragma(check, { simple: true }) === 'ok');
 }
 
+/** Made aside, so that neither a crash nor a second process ever finds it empty. */
+function createFile(file) {
+  const draft = `${file}.${process.pid}.new`;
+  new Database(draft).exec('pragma journal_mode = WAL').close();
+  try {
+    linkSync(draft, file);
+  } catch (error) {
+    if (error.code !== 'EEXIST') throw error;
+  } finally {
+    rmSync(draft);
+  }
+}
+
 function openFile(dataDir) {
   const file = databaseFile(dataDir);
-  const sizeBytes = statSync(file, { throwIfNoEntry: false })?.size;
+  if (!existsSync(file)) createFile(file);
+  const sizeBytes = statSync(file).size;
   // SQLite would take a truncated file for a new database.
   if (sizeBytes === 0) throw damaged(file, 'the file is empty');
 
   const database = new Database(file);
   try {
     chmodSync(file, 0o600);
-    if (sizeBytes && !checkIntegrity(database, sizeBytes)) throw damaged(file, 'its check failed');
+    if (!checkIntegrity(database, sizeBytes)) throw damaged(file, 'its check failed');
     database.pragma('journal_mode = WAL');
     database.pragma('synchronous = FULL');
     // Overwrites deleted rows where that costs no extra write.
