@@ -51,9 +51,12 @@ const ORDERS = {
 
   // Clearing goes first, so that the reply to the switch is newer than anything the timer did.
   relay_off(turn) {
-    if (timerInPlay(turn.state, turn.now)) clearTimer(turn, 'off');
+    const { state, now } = turn;
+    // After a restore, the answer to the clearing also proves that its "on" has come and gone.
+    if (state.command.replaces) state.timerUntil ??= now;
+    if (timerInPlay(state, now)) clearTimer(turn, 'off');
     send(turn, { type: 'switch', to: 'off' });
-    Object.assign(turn.state, { cutoff: null, doubt: null });
+    Object.assign(state, { cutoff: null, doubt: null });
   },
 
   timed_cutoff(turn) {

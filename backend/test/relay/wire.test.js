@@ -136,6 +136,20 @@ test('Keep off withdraws the restore at once, but is confirmed only with a clear
   assert.equal(await statusOf(scene), 'confirmed');
 });
 
+test('an off that overtakes a restore is not confirmed while that may still arrive', async (t) => {
+  const scene = await startCutoff(t);
+  const { world, played } = scene;
+  await world.advance(400);
+  await scene.start('relay_off');
+  assert.deepEqual(await played.orders(), ['POWER 1', 'TimedPower1', 'POWER 0']);
+  await played.answer({ POWER: 'OFF' });
+  assert.equal(await statusOf(scene), 'sent');
+  await played.answer({ POWER: 'ON' });
+  await played.answer({ TimedPower: 'Done' });
+  await played.answer({ POWER: 'OFF' });
+  assert.equal(await statusOf(scene), 'confirmed');
+});
+
 test('clearing is repeated at each contact until the cable acknowledges it', async (t) => {
   const { world, played, shows } = await startCutoff(t);
   async function contact() {
