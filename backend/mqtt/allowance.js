@@ -5,12 +5,15 @@ export function createAllowances({ messagesPerSecond, messageBurst, unlimitedCab
   const buckets = new Map();
 
   /** Returns a function that spends one message, and says whether there was one to spend. */
-  return function allowanceFor(cableId) {
+  return function allowanceFor(cableId, connectedAt) {
     if (unlimitedCables?.has(cableId)) return () => true;
-    if (!buckets.has(cableId)) buckets.set(cableId, { tokens: messageBurst, at: 0 });
+    if (!buckets.has(cableId)) buckets.set(cableId, { tokens: messageBurst, at: 0, toppedUpAt: 0 });
     const bucket = buckets.get(cableId);
     // Enough for what firmware sends as it connects, however the last connection ended.
-    bucket.tokens = Math.max(bucket.tokens, Math.min(messagesPerSecond, messageBurst));
+    const toConnect = Math.min(messagesPerSecond, messageBurst);
+    if (bucket.tokens < toConnect && connectedAt - bucket.toppedUpAt >= SECOND_MS) {
+      Object.assign(bucket, { tokens: toConnect, toppedUpAt: connectedAt });
+    }
 
     return function spend(now) {
       const earned = (Math.max(now - bucket.at, 0) * messagesPerSecond) / SECOND_MS;

@@ -5,6 +5,8 @@ import { gateSocket } from './packetGate.js';
 
 const LOGIN_WITHIN_MS = 10 * SECOND_MS;
 const STALLED_AFTER_MS = 15 * SECOND_MS;
+// Firmware makes two or three. Each is kept in memory, so a cable may not go on adding them.
+const SUBSCRIPTIONS_MAX = 32;
 const CONNACK = { unavailable: 3, badLogin: 4 };
 
 const ignore = () => {};
@@ -81,7 +83,8 @@ export async function startBroker({
     },
 
     authorizeSubscribe(client, subscription, done) {
-      done(null, client.link?.subscribe(subscription.topic) ? subscription : null);
+      const hasRoom = Object.keys(client.subscriptions).length < SUBSCRIPTIONS_MAX;
+      done(null, hasRoom && client.link?.subscribe(subscription.topic) ? subscription : null);
     },
 
     authorizePublish(client, { topic, payload, qos }, done) {
@@ -95,7 +98,7 @@ export async function startBroker({
 
   broker.on('client', (client) => {
     if (client.closed) return;
-    client.spendMessage = allowanceFor(client.cable.id);
+    client.spendMessage = allowanceFor(client.cable.id, clock.now());
     client.link = openLink(client.cable, wireTo(client));
     client.conn.once('close', client.link.close);
   });

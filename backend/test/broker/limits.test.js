@@ -7,6 +7,7 @@ import fc from 'fast-check';
 import { LIMITS } from '#contract';
 import { HEATER, startWithPlug } from '../../../testing/handPlayed.js';
 import { healthOf } from '../../../testing/serve.js';
+import { createAllowances } from '../../mqtt/allowance.js';
 import { gateSocket } from '../../mqtt/packetGate.js';
 
 async function sendRaw(world, bytes) {
@@ -54,6 +55,30 @@ test('a cable that floods is cut off and named, its neighbour is not, and it may
   await plug.tellEnergy(HEATER);
   assert.equal((await read()).latest.activePowerW, 1200);
   await (await world.playTasmota(other)).tellRelay('ON');
+});
+
+test('reconnecting over and over does not renew the allowance each time', () => {
+  const allowanceFor = createAllowances({ messagesPerSecond: 20, messageBurst: 200 });
+  const now = Date.UTC(2027, 0, 1);
+  const passedPerConnection = Array.from({ length: 4 }, () => {
+    const spend = allowanceFor('flooder', now);
+    let passed = 0;
+    while (spend(now)) passed += 1;
+    return passed;
+  });
+  assert.deepEqual(passedPerConnection, [200, 20, 0, 0]);
+});
+
+test('a cable cannot pile up subscriptions, however many it puts in a packet', async (t) => {
+  const { plug, cable, read } = await startWithPlug(t);
+  const filters = Array.from({ length: 100 }, (_, index) => `tele/${cable.mqtt.topic}/${index}`);
+  const { granted } = await new Promise((resolve) =>
+    plug.subscribe(filters, (_error, _granted, packet) => resolve(packet)),
+  );
+  assert.equal(granted.filter((qos) => qos === 0).length, 31);
+
+  await plug.tellEnergy(HEATER);
+  assert.equal((await read()).latest.activePowerW, 1200);
 });
 
 test('the gate finds every packet, however the stream is cut into chunks', () => {
