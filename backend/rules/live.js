@@ -15,6 +15,7 @@ export const emptyLive = () => ({ latest: null, since: null, doubts: 0, flowingW
 export function applyReport(live, report, relay, at) {
   if (report.firmware) live.firmware = report.firmware;
   if (report.sensor) live.sensor = mergeSensor(live.sensor, report.sensor, at);
+  if (relay === 'on') live.flowingWhileOff = 0;
   if (!report.reading) return null;
 
   // A burst can share a millisecond, and a clock can step back; readings must stay in order.
@@ -25,7 +26,7 @@ export function applyReport(live, report, relay, at) {
   if (!reading) return null;
 
   const flowing = Math.abs(reading.activePowerW) > IDLE_POWER_W;
-  if (!flowing || relay === 'on') live.flowingWhileOff = 0;
+  if (!flowing) live.flowingWhileOff = 0;
   else if (relay === 'off') live.flowingWhileOff += 1;
   live.since ??= stamp;
   live.latest = reading;

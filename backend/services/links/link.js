@@ -37,6 +37,8 @@ export function createLink({ cable, wire, recorder, relay, clock, log, counters,
     // The first report of a connection is no news to anyone.
     if (relayState !== 'unknown') watchedUntil = now + WATCHED_MS;
     relayState = reported;
+    // Power that flowed in one spell off says nothing of the next, even with no reading between.
+    if (deviceKey && reported === 'on') recorder.record(deviceKey, {}, reported, now);
     plannedAsks = ASK_AFTER_SWITCH_MS.map((delayMs) => now + delayMs);
   }
 
@@ -102,7 +104,8 @@ export function createLink({ cable, wire, recorder, relay, clock, log, counters,
 
     runDue(now) {
       const planned = plannedAsks.length > 0 && plannedAsks[0] <= now;
-      if (!planned && now - quietSince < ASK_WHEN_QUIET_MS) return;
+      // A clock that is put back must not stop the asking until it has caught up.
+      if (!planned && Math.abs(now - quietSince) < ASK_WHEN_QUIET_MS) return;
       plannedAsks = plannedAsks.filter((dueAt) => dueAt > now);
       quietSince = now;
       if (deviceKey) send({ type: 'measure' });

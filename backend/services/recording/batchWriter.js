@@ -1,30 +1,42 @@
+import { MINUTE_MS } from '#contract';
 import { createStateWriter, loadStates, lockStateVersions } from '../../models/deviceStates.js';
 import { createHistoryWriter } from '../../models/history.js';
 import { createReadingWriter, readingRow } from '../../models/readings.js';
 import { advanceHistory } from '../../rules/history.js';
 import { applyReport, parseLive } from '../../rules/live.js';
 
-const UNKNOWN_VERSION = -1;
+// Processes' clocks differ a little. Further ahead, a time was stored by a clock since put back.
+const CLOCK_SLACK_MS = MINUTE_MS;
 
 /**
  * Writes one batch in one transaction. Device states stay in memory between batches, and each
  * is checked against its row's version first, so another process may write the same device.
  */
-export function createBatchWriter({ store, counters }) {
+export function createBatchWriter({ store, clock, counters }) {
   const writeStates = createStateWriter(store);
   const writeReadings = createReadingWriter(store);
   const writeHistory = createHistoryWriter(store);
   const states = new Map();
 
   async function refresh(trx, versions) {
-    const stale = versions.filter((row) => states.get(row.deviceKey)?.version !== row.version);
+    const stale = versions.filter(({ deviceKey, version }) => {
+      const held = states.get(deviceKey);
+      return held?.version !== version || held.uncommitted;
+    });
     if (stale.length === 0) return;
     const keys = stale.map((row) => row.deviceKey);
     for (const row of await loadStates(store, trx, keys)) {
       const live = parseLive(row.live);
+      const held = states.get(row.deviceKey);
       // Someone else got there first: a cable that moved on, or our own commit whose answer was lost.
-      const overtakenUpTo = states.has(row.deviceKey) ? (live.latest?.at ?? 0) : 0;
-      states.set(row.deviceKey, { ...row, live, history: JSON.parse(row.history), overtakenUpTo });
+      const overtaken = held && held.version !== row.version;
+      states.set(row.deviceKey, {
+        ...row,
+        live,
+        history: JSON.parse(row.history),
+        overtakenUpTo: (overtaken ? live.latest?.at : held?.overtakenUpTo) ?? -Infinity,
+        uncommitted: false,
+      });
     }
   }
 
@@ -49,15 +61,18 @@ export function createBatchWriter({ store, counters }) {
     await refresh(trx, versions);
 
     const written = { states: [], readings: [], history: [], impossible: 0 };
+    const latestPossible = clock.now() + CLOCK_SLACK_MS;
     for (const { deviceKey } of versions) {
       const state = states.get(deviceKey);
       const { seenAt, arrivals } = batch.get(deviceKey);
+      state.uncommitted = true;
       applyArrivals(state, arrivals, written);
-      if (seenAt > state.lastSeenAt) state.lastSeenAt = seenAt;
-      state.version += 1;
+      if (seenAt && (seenAt > state.lastSeenAt || state.lastSeenAt > latestPossible)) {
+        state.lastSeenAt = seenAt;
+      }
       written.states.push([
         deviceKey,
-        state.version,
+        state.version + 1,
         state.lastSeenAt,
         JSON.stringify(state.live),
         state.history === null ? null : JSON.stringify(state.history),
@@ -72,16 +87,14 @@ export function createBatchWriter({ store, counters }) {
   return {
     /** `batch` maps a device key to `{ seenAt, arrivals }`. A removed device's part is dropped. */
     async write(batch) {
-      try {
-        const written = await store.transaction((trx) => writeInside(trx, batch));
-        counters.readingsStored += written.readings.length;
-        counters.impossibleReadings += written.impossible;
-      } catch (error) {
-        for (const deviceKey of batch.keys()) {
-          if (states.has(deviceKey)) states.get(deviceKey).version = UNKNOWN_VERSION;
-        }
-        throw error;
+      const written = await store.transaction((trx) => writeInside(trx, batch));
+      for (const [deviceKey, version] of written.states) {
+        const state = states.get(deviceKey);
+        state.version = version;
+        state.uncommitted = false;
       }
+      counters.readingsStored += written.readings.length;
+      counters.impossibleReadings += written.impossible;
     },
 
     forgetUnseenSince(sinceMs) {

@@ -21,7 +21,7 @@ function newBatch() {
 
 /** Gathers what cables report and stores it in group commits. While the store is down, it keeps it. */
 export function createRecorder({ store, clock, log, counters }) {
-  const writer = createBatchWriter({ store, counters });
+  const writer = createBatchWriter({ store, clock, counters });
   const queue = [];
   let open = null;
   let timer = null;

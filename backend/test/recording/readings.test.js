@@ -102,6 +102,28 @@ test('two readings in a row over 10 W with the relay off raise a warning', async
   assert.deepEqual(await warningsAfter(10), []);
 });
 
+test('the warning starts afresh each time the relay goes off', async (t) => {
+  const { plug, read } = await startWithPlug(t);
+  await plug.tellRelay('OFF');
+  await plug.tellEnergy(HEATER);
+  await plug.tellRelay('ON');
+  await plug.tellRelay('OFF');
+  await plug.tellEnergy(HEATER);
+  assert.deepEqual((await read()).warnings, []);
+});
+
+test('after the clock is put back, a cable is still asked, and goes offline on time', async (t) => {
+  const { world, plug, read } = await startWithPlug(t);
+  await plug.tellEnergy(HEATER);
+  await eventually(() => assert.equal(asksForReading(plug), 1));
+  world.clock.jump(-3_600_000);
+  await eventually(() => assert.equal(asksForReading(plug), 2));
+
+  await plug.tellEnergy(HEATER);
+  await world.advance(121);
+  assert.equal((await read()).online, false);
+});
+
 test('raw readings expire after their days, and the graphs keep them', async (t) => {
   const { world, plug, owner, device } = await startWithPlug(t, { rawReadingDays: 2 });
   await plug.tellEnergy(HEATER);
