@@ -55,6 +55,8 @@ export function openPostgres({ databaseUrl, log }) {
     connectionString: databaseUrl,
     types,
     keepAlive: true,
+    // The system waits two hours before it probes a silent connection, and a query waits with it.
+    keepAliveInitialDelayMillis: 10 * SECOND_MS,
     connectionTimeoutMillis: 5 * SECOND_MS,
     // A frozen process must not keep its row locks from the others.
     idle_in_transaction_session_timeout: 20 * SECOND_MS,
