@@ -56,6 +56,27 @@ test('while the network is off, calls to the API get no reply', async (t) => {
   assert.deepEqual(bodyOf(await owner.get('/devices')).devices, []);
 });
 
+test('a call that is waiting when the network goes off gets no reply either', async (t) => {
+  const world = await startWorld(t);
+  const { owner, device, hardware } = await world.pairedCable();
+  await hardware.set({ behaviour: 'never_confirm' });
+  const posted = await owner.post(`/devices/${device.id}/commands`, { type: 'relay_off' });
+  await world.settle();
+
+  const waiting = owner.get(`/commands/${bodyOf(posted, 202).id}?after=sent&wait=25`);
+  const dropped = assert.rejects(waiting, /fetch failed/);
+  await owner.get('/devices');
+  await world.control.post('/network', { offline: true });
+  await dropped;
+});
+
+test('a load that would overflow the simulated counter is refused', async (t) => {
+  const world = await startWorld(t);
+  const { pairingCode } = await world.addCable();
+  const reply = await world.control.patch(`/cables/${pairingCode}`, { loadW: 1e308 });
+  assert.equal(bodyOf(reply, 400).error.field, 'loadW');
+});
+
 test('many quick calls do not make a simulated cable look like a flood', async (t) => {
   const world = await startWorld(t, { messageBurst: 20, messagesPerSecond: 1 });
   await world.pairedCable();
