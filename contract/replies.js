@@ -18,7 +18,7 @@ export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.
 
 export const sessionSchema = tokensSchema.extend({ user: userSchema });
 
-export const measurementSchema = z.object({
+const measurementSchema = z.object({
   deviceId: z.string(),
   at: time,
   ...fieldsOf(MEASUREMENT_FIELDS, measured),

@@ -10,7 +10,7 @@ export const RELAY_STATES = ['on', 'off', 'unknown'];
 export const ACCURACY_CLASSES = ['good', 'degraded', 'unknown'];
 export const COMMAND_TYPES = ['relay_on', 'relay_off', 'timed_cutoff'];
 export const COMMAND_STATUSES = ['pending', 'sent', 'confirmed', 'failed', 'timed_out'];
-export const UNFINISHED_STATUSES = ['pending', 'sent'];
+const UNFINISHED_STATUSES = ['pending', 'sent'];
 export const PERIODS = ['24h', '7d', '30d'];
 
 /** The line-graph metrics, each with the measurement field that it summarises. */
