@@ -53,6 +53,7 @@ async function assemble({ config, clock, log, extendHttp }, undoOnStop) {
     services,
     store,
     runDue: ticker.runDue,
+    holdTicksDuring: ticker.holdDuring,
     /** Resolves once all that has arrived is decided and stored. */
     async idle() {
       await services.relay.idle();

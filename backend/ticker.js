@@ -19,13 +19,25 @@ export function startTicker(parts, log) {
 
   const run = (job) => (job.running ??= attempt(job).finally(() => (job.running = null)));
   const finished = () => Promise.all(jobs.map((job) => job.running));
-  const timer = setInterval(() => jobs.forEach(run), TICK_MS);
+  let holds = 0;
+  const timer = setInterval(() => holds === 0 && jobs.forEach(run), TICK_MS);
 
   return {
     /** A run that is already under way read the clock too early to count. */
     async runDue() {
       await finished();
       await Promise.all(jobs.map(run));
+    },
+
+    /** Runs `work` with no tick under way, for a caller that moves the clock. */
+    async holdDuring(work) {
+      holds += 1;
+      try {
+        await finished();
+        await work();
+      } finally {
+        holds -= 1;
+      }
     },
 
     stop() {

@@ -77,6 +77,15 @@ test('a load that would overflow the simulated counter is refused', async (t) =>
   assert.equal(bodyOf(reply, 400).error.field, 'loadW');
 });
 
+test("across jumps made at once, a cable's own timer runs before the backend restores", async (t) => {
+  const world = await startWorld(t);
+  const { owner, device } = await world.pairedCable();
+  await owner.post(`/devices/${device.id}/commands`, { type: 'timed_cutoff', durationMin: 60 });
+  await Promise.all([world.advance(1800), world.advance(1900)]);
+  const { relayState, command } = await owner.device(device.id);
+  assert.deepEqual([relayState, command.origin], ['on', 'user']);
+});
+
 test('many quick calls do not make a simulated cable look like a flood', async (t) => {
   const world = await startWorld(t, { messageBurst: 20, messagesPerSecond: 1 });
   await world.pairedCable();
