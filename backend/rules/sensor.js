@@ -10,7 +10,7 @@ const POSSIBLE = {
   batteryPct: [0, 100],
 };
 
-function possibleOrNull(field, value) {
+export function possibleOrNull(field, value) {
   const [min, max] = POSSIBLE[field];
   return Number.isFinite(value) && value >= min && value <= max ? value : null;
 }

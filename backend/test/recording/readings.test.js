@@ -124,6 +124,13 @@ test('after the clock is put back, a cable is still asked, and goes offline on t
   assert.equal((await read()).online, false);
 });
 
+test('a sensor that reads nonsense gives way to the next one', async (t) => {
+  const { plug, read } = await startWithPlug(t);
+  const sensors = { DS18B20: { Temperature: -127 }, AM2301: { Temperature: 19 } };
+  await plug.tell('tele', 'SENSOR', sensors);
+  assert.equal((await read()).sensor.temperatureC, 19);
+});
+
 test('raw readings expire after their days, and the graphs keep them', async (t) => {
   const { world, plug, owner, device } = await startWithPlug(t, { rawReadingDays: 2 });
   await plug.tellEnergy(HEATER);

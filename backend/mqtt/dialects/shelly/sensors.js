@@ -1,3 +1,4 @@
+import { possibleOrNull } from '../../../rules/sensor.js';
 import { finite, isObject, orNullIfEmpty } from '../values.js';
 
 // Ids from 100 are the add-on's and from 200 Bluetooth's, so the maps below are bounded.
@@ -71,7 +72,7 @@ export function createSensors() {
     const sensor = {};
     for (const source of sources.values()) {
       if (touched.has(source.field) && source.value !== undefined && counts(source)) {
-        sensor[source.field] ??= source.value;
+        sensor[source.field] ??= possibleOrNull(source.field, source.value);
       }
     }
     touched.clear();

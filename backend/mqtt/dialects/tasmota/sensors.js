@@ -1,3 +1,4 @@
+import { possibleOrNull } from '../../../rules/sensor.js';
 import { finite, isObject } from '../values.js';
 
 // These hold the temperature of a chip or of the plug's case, or a copy of another sensor.
@@ -21,12 +22,12 @@ const toCelsius = (fahrenheit) => finite(Math.round(((fahrenheit - 32) * 50) / 9
 function combine(sources, tempUnit) {
   const sensor = {};
   for (const [field, key] of KEYS) {
-    for (const source of sources) {
-      if (source[key] !== undefined) sensor[field] ??= finite(source[key]);
+    const inFahrenheit = field === 'temperatureC' && tempUnit === 'F';
+    for (const { [key]: sent } of sources) {
+      if (sent === undefined) continue;
+      const value = inFahrenheit && Number.isFinite(sent) ? toCelsius(sent) : sent;
+      sensor[field] ??= possibleOrNull(field, value);
     }
-  }
-  if (tempUnit === 'F' && Number.isFinite(sensor.temperatureC)) {
-    sensor.temperatureC = toCelsius(sensor.temperatureC);
   }
   return sensor;
 }
