@@ -73,7 +73,7 @@ test('with nothing cached, a failed load is an error with Retry, not an empty li
 
 test.each([
   ['damaged', (text) => text.slice(0, 80)],
-  ['from another release', (text) => text.replace('"format":1', '"format":2')],
+  ['from a later release', (text) => text.replace(/"format":\d+/, '"format":999')],
   ["another account's", (text) => text.replace('"userId":"', '"userId":"x')],
 ])('a cache that is %s is dropped, and the owner stays signed in', async (_kind, spoil) => {
   await launchUntilCached();

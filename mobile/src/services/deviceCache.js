@@ -3,6 +3,8 @@ import { deviceSchema } from '@smart-cable/contract';
 import { z } from 'zod';
 
 const KEY = 'smart-cable.devices';
+// Raise it with any change of shape, `deviceSchema` included, and convert the earlier formats in
+// `readCache`. test/formats/ holds a sample of each, which has to open whole.
 const FORMAT = 1;
 
 const cacheSchema = z.object({
@@ -13,7 +15,7 @@ const cacheSchema = z.object({
   devices: z.array(z.object({ cachedAt: z.iso.datetime(), device: deviceSchema })),
 });
 
-/** Null if there is none. Rejects if it is damaged or of another format. */
+/** Null if there is none. Rejects if it is damaged or of a later release. */
 export const readCache = async () =>
   cacheSchema.nullable().parse(JSON.parse(await AsyncStorage.getItem(KEY)));
 

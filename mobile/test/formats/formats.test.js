@@ -1,0 +1,63 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { WARNINGS } from '@smart-cable/contract';
+import { render, screen } from '@testing-library/react-native';
+import App from '../../App';
+import { readKept } from '../../src/store/persistence';
+import { findCard, openDevice, tap } from '../support/app';
+import { phone } from '../support/phone';
+// What the first release stored. A sample is never edited: a new format gets one of its own.
+import format1 from './format1.json';
+
+const asText = (items) =>
+  Object.entries(items).map(([key, item]) => [
+    key,
+    typeof item === 'string' ? item : JSON.stringify(item),
+  ]);
+
+describe('format 1', () => {
+  beforeEach(async () => {
+    phone.setNetwork(false);
+    phone.keychain = new Map(asText(format1.keychain));
+    await AsyncStorage.multiSet(asText(format1.storage));
+  });
+
+  test('keeps its backend, its session and every value of its devices', async () => {
+    const { format, ...cache } = format1.storage['smart-cable.devices'];
+    expect(await readKept()).toMatchObject({
+      backendUrl: 'https://cables.example.com',
+      session: format1.keychain['smart-cable.session'],
+      cache,
+    });
+  });
+
+  test('opens signed in with no network, and shows all that it holds', async () => {
+    // Five minutes after the sample was saved, on a phone whose clock is an hour behind.
+    phone.moveClock(Date.parse('2026-01-06T09:05:12Z') - Date.now());
+    render(<App />);
+    expect(await findCard('Water heater')).toHaveTextContent(/42 WLast seen \d min agoOff · 2\d:/);
+    expect(await findCard('Spare')).toHaveTextContent(/Offline, never seenRelay unknown$/);
+
+    await openDevice({ name: 'Water heater' });
+    for (const text of ['Utility room', WARNINGS.power_while_off, 'Cut off for 30 min']) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+    for (const label of [
+      'Relay, Off, when last seen',
+      /^Back on at \d\d:\d\d.*, 2\d min left$/,
+      'Status: Pending, Sent, Confirmed',
+      'Power, 42 W',
+      'Voltage, 231.4 V',
+      'Current, 0.19 A',
+      'Power factor, 0.96',
+      'Frequency, 50.01 Hz',
+      'Meter, 912.077 kWh',
+      'Sensor: 21.4 °C, 48 % humidity, 640 ppm CO₂, 10 % battery, low',
+    ]) {
+      expect(screen.getByLabelText(label)).toBeOnTheScreen();
+    }
+
+    await tap('Back');
+    await tap('My account');
+    expect(await screen.findByText('owner@example.com')).toBeOnTheScreen();
+  });
+});
