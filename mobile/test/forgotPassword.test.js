@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { eventually } from '../../testing/eventually';
 import { fill, launchApp, seeScreen, tap } from './support/app';
 import { setUpBackend } from './support/backend';
@@ -61,8 +62,10 @@ test('Resend is disabled for 60 s after each send, and only the newest code work
 
   await passTime(60);
   const resend = await screen.findByRole('button', { name: 'Resend code', disabled: false });
+  const keyboardDismissed = jest.spyOn(Keyboard, 'dismiss').mockClear();
   fireEvent.press(resend);
   fireEvent.press(resend);
+  expect(keyboardDismissed).toHaveBeenCalled();
   expect(await screen.findByRole('button', waiting)).toBeOnTheScreen();
   const second = await mailedCode(2);
   expect(phone.requests.filter((request) => request.endsWith('reset-code'))).toHaveLength(2);

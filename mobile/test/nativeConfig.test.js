@@ -9,8 +9,11 @@ function introspect() {
   return JSON.parse(printed)._internal.modResults;
 }
 
+let android;
+let ios;
+beforeAll(() => void ({ android, ios } = introspect()));
+
 test('a native build asks for the camera, not the microphone, and sends no scanner metrics', () => {
-  const { android, ios } = introspect();
   const { application, 'uses-permission': permissions } = android.manifest.manifest;
   const asked = permissions.filter(({ $ }) => !$['tools:node']).map(({ $ }) => $['android:name']);
 
@@ -22,4 +25,8 @@ test('a native build asks for the camera, not the microphone, and sends no scann
     'android:name': expect.stringMatching(/TransportBackendDiscovery$/),
     'tools:node': 'remove',
   });
+});
+
+test('an Android phone set to a right-to-left language does not mirror the graphs', () => {
+  expect(android.manifest.manifest.application[0].$['android:supportsRtl']).toBe('false');
 });

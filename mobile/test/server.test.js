@@ -70,6 +70,15 @@ describe('a release build', () => {
   beforeEach(() => void (globalThis.__DEV__ = false));
   afterEach(() => void (globalThis.__DEV__ = true));
 
+  test.each(['http://192.168.1.20:8080', 'not an address'])(
+    'asks for a server if the saved one is "%s"',
+    async (saved) => {
+      await writeChosenBackend(saved);
+      render(<App />);
+      expect(await seeScreen('Server')).toBeOnTheScreen();
+    },
+  );
+
   test.each([
     [' Cables.Example.com ', 'https://cables.example.com'],
     ['cables.example.com:8443', 'https://cables.example.com:8443'],

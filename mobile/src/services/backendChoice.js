@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { builtInBackend } from '../config/backend';
+import { backendAddressField } from '../utils/backendAddress';
 
 const KEY = 'smart-cable.backend';
 
-export const readChosenBackend = () => AsyncStorage.getItem(KEY);
+/** Checked again, because a release build inherits what a development build on the phone saved. */
+export const readChosenBackend = async () =>
+  backendAddressField.safeParse(await AsyncStorage.getItem(KEY)).data ?? null;
 
 /** The built-in address is not saved, so that an update of the app can move it. */
 export const writeChosenBackend = (url) =>

@@ -1,6 +1,7 @@
 import { act, screen, within } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
+import { Path } from 'react-native-svg';
 import { tap } from '../support/app';
 import { setUpBackend } from '../support/backend';
 import { phone } from '../support/phone';
@@ -84,6 +85,16 @@ test('the table and a screen reader get the figures of the chart', async () => {
   expect(rows.slice(0, 4).map(({ props }) => props['aria-label'])).toEqual(sentences.reverse());
   const cells = within(rows[3]).getAllByRole('cell');
   expect(cells.map(({ children }) => children[0])).toEqual(['1000', '1500', '2000']);
+});
+
+// A browser draws a faulty path up to its fault. Android's parser throws, and the app closes.
+test('a line with gaps and lone points is drawn with nothing but commands and numbers', async () => {
+  await launchWithReadings(backend, morning());
+  await openGraphs();
+  await screen.findByText('1500 W');
+  const paths = screen.UNSAFE_getAllByType(Path).map(({ props }) => props.d ?? '');
+  expect(paths.length).toBeGreaterThan(3);
+  expect(paths.filter((path) => !/^[MLHVCSQTAZe\d\s.,-]*$/i.test(path))).toEqual([]);
 });
 
 test('scrubbing ticks once for each slot, and redraws neither the chart nor the screen', async () => {

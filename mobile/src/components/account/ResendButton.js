@@ -1,4 +1,5 @@
 import { LIMITS, SECOND_MS } from '@smart-cable/contract';
+import { Keyboard } from 'react-native';
 import { useSendResetCodeMutation } from '../../api/account';
 import { useOneAtATime } from '../../hooks/useOneAtATime';
 import { useServerNow } from '../../hooks/useServerNow';
@@ -13,6 +14,8 @@ export function ResendButton({ sent: { email, resendAtMs }, onSent }) {
   const waitMs = Math.min(resendAtMs - useServerNow(), LIMITS.resetCodeResendMs);
 
   const resend = useOneAtATime(async () => {
+    // The answer is a toast, which the keyboard would cover.
+    Keyboard.dismiss();
     const { data, error } = await sendResetCode({ email });
     toast(error?.message ?? 'New code requested. Use the newest e-mail');
     if (data) onSent(data);
