@@ -9,7 +9,7 @@ function setVisibility(state) {
   document.dispatchEvent(new Event('visibilitychange'));
 }
 
-test('the list polls every 10 s while in view, not otherwise, and at once on return', async (t) => {
+test('the list polls every 10 s while in view, not otherwise, and at once on return or Refresh', async (t) => {
   const { world, page } = await startApp(t);
   const { owner, device } = await world.pairedCable();
   await page.clock.install();
@@ -48,6 +48,8 @@ test('the list polls every 10 s while in view, not otherwise, and at once on ret
 
   assert.equal(await pollsDuring(9000), 0);
   assert.equal(await pollsDuring(1500), 1);
+
+  await seeRenamedAfter('Fan heater', () => button(page, 'Refresh').tap());
 
   await page.evaluate(setVisibility, 'hidden');
   await pollsDuring(100);

@@ -18,7 +18,20 @@ function findLayoutFaults({ controls, minTarget }) {
     const { left, right } = element.getBoundingClientRect();
     return left < -1 || right > document.documentElement.clientWidth + 1;
   });
+
+  // A hyphen is a fair place to break. An e-mail address or a stray long name may not fit at all.
+  const brokenWordsOf = (text) =>
+    [...text.data.matchAll(/(?<![^\s-])[\p{L}\d.:]{2,20}(?![^\s,-])/gu)].filter((word) => {
+      const range = new Range();
+      range.setStart(text, word.index);
+      range.setEnd(text, word.index + word[0].length);
+      return range.getClientRects().length > 1;
+    });
+  const broken = shown('[dir=auto], [dir=auto] span')
+    .flatMap((element) => [...element.childNodes].filter((node) => node instanceof Text))
+    .flatMap(brokenWordsOf);
   return [
+    ...broken.map(([word]) => `broken across lines: ${word}`),
     ...tooSmall.map((element) => `too small to tap: ${nameOf(element)}`),
     ...offScreen.map((element) => `off the screen: ${nameOf(element)}`),
   ];
@@ -35,8 +48,8 @@ async function findAccessFaults(page) {
 }
 
 /**
- * Fails if the screen overflows sideways, has a target under 44 or a serious axe-core finding.
- * With SCREENSHOT_DIR set, it also saves a picture under `name`.
+ * Fails if the screen overflows sideways, breaks a word, or has a target under 44 or a serious
+ * axe-core finding. With SCREENSHOT_DIR set, it also saves a picture under `name`.
  */
 export async function checkScreen(page, name) {
   const dir = process.env.SCREENSHOT_DIR;

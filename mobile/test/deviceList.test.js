@@ -91,6 +91,24 @@ test('a countdown is right on a phone whose clock is wrong, and never ends in On
   await onCard('Heater', 'Restore pending');
 });
 
+test('at the end of a countdown the card learns of the restore without the next list', async () => {
+  const { owner, heater } = await launchWithHeater();
+  await owner.post(`/devices/${heater.id}/commands`, { type: 'timed_cutoff', durationMin: 5 });
+  await eventually(async () => expect((await owner.device(heater.id)).relayState).toBe('off'));
+  await pullToRefresh();
+  await onCard('Heater', /^Off · /);
+
+  // The list does not poll again while a reply is outstanding.
+  const list = phone.holdReply(/^GET \/devices$/);
+  phone.glanceAway();
+  await list.arrived;
+  await backend.advanceClock(301);
+  phone.moveClock(301_000);
+  await onCard('Heater', 'On');
+  await onCard('Heater', '1240 W');
+  list.release();
+});
+
 test('a slow list reply does not bring back a device that was removed since', async () => {
   const { owner, heater } = await launchWithHeater();
   const slowList = phone.holdReply(/^GET \/devices$/);

@@ -1,17 +1,24 @@
 import Cable from 'lucide-react-native/icons/cable';
 import { StyleSheet, View } from 'react-native';
+import { useTextWidth } from '../hooks/useTextWidth';
 import { lightColors, radius, shadow, space } from '../utils/theme';
 import { Screen } from './Screen';
 import { Text } from './Text';
 
+// On a smaller phone, or with large text, the form needs the room that the icon takes.
+const ROOMY_WIDTH = 350;
+
 /** The signed-out page: the wordmark over one white card, with `footer` beneath it. */
 export function AuthScreen({ title, intro, footer, children }) {
+  const roomy = useTextWidth() >= ROOMY_WIDTH;
   return (
-    <Screen contentStyle={styles.page}>
+    <Screen contentStyle={[styles.page, roomy && styles.roomy]}>
       <View style={styles.brand}>
-        <View style={styles.tile}>
-          <Cable size={36} color={lightColors.accent} />
-        </View>
+        {roomy && (
+          <View style={styles.tile}>
+            <Cable size={36} color={lightColors.accent} />
+          </View>
+        )}
         <Text maxFontSizeMultiplier={1.3} style={styles.wordmark}>
           Smart
           <Text color={lightColors.accent} style={[styles.wordmark, styles.heavy]}>
@@ -35,7 +42,8 @@ export function AuthScreen({ title, intro, footer, children }) {
 }
 
 const styles = StyleSheet.create({
-  page: { maxWidth: 460, padding: space.xl, paddingTop: space.huge },
+  page: { maxWidth: 460 },
+  roomy: { padding: space.xl, paddingTop: space.huge },
   brand: { alignItems: 'center', marginBottom: space.lg },
   tile: {
     ...shadow,

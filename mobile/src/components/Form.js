@@ -10,7 +10,7 @@ import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { TextBox } from './TextBox';
 
-export const PASSWORD_RULE = `At least ${LIMITS.passwordMinLength} characters, with a letter and a digit`;
+const PASSWORD_RULE = `At least ${LIMITS.passwordMinLength} characters, with a letter and a digit`;
 
 /**
  * A `TextBox` bound to the field `name` of a `useSubmitForm`. The return key moves to the field
@@ -76,6 +76,8 @@ export function PasswordField({ isNew = false, ...props }) {
     />
   );
 }
+
+export const NewPasswordField = (props) => <PasswordField isNew hint={PASSWORD_RULE} {...props} />;
 
 /** The form's button, under any refusal that belongs to no field. */
 export function SubmitButton({ form, ...props }) {

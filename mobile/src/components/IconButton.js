@@ -1,13 +1,14 @@
-import { StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { usePalette } from '../hooks/usePalette';
-import { opacity, size } from '../utils/theme';
+import { size } from '../utils/theme';
 import { Touchable } from './Touchable';
 
-export function IconButton({ icon: Icon, iconSize = 22, color, style, ...props }) {
+export function IconButton({ icon: Icon, iconSize = 22, color, busy, style, ...props }) {
   const palette = usePalette();
+  const ink = color ?? palette.text;
   return (
-    <Touchable {...props} style={[styles.button, props.disabled && styles.disabled, style]}>
-      <Icon size={iconSize} color={color ?? palette.text} />
+    <Touchable {...props} aria-busy={busy} style={[styles.button, style]}>
+      {busy ? <ActivityIndicator aria-hidden color={ink} /> : <Icon size={iconSize} color={ink} />}
     </Touchable>
   );
 }
@@ -19,5 +20,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  disabled: { opacity: opacity.disabled },
 });

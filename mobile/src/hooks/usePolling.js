@@ -2,12 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { selectForeground } from '../store/connectivity';
 
+export function useInView() {
+  const focused = useIsFocused();
+  return useSelector(selectForeground) && focused;
+}
+
 /** Options for a query hook: poll while this screen is in view, and ask at once on return. */
 export function usePolling(intervalMs) {
-  const focused = useIsFocused();
-  const foreground = useSelector(selectForeground);
   return {
-    skip: !focused || !foreground,
+    skip: !useInView(),
     pollingInterval: intervalMs,
     refetchOnMountOrArgChange: true,
     refetchOnReconnect: true,

@@ -19,6 +19,8 @@ import { colors, size, space } from '../utils/theme';
 
 const Tabs = createBottomTabNavigator();
 
+const TAB_LABEL_HEIGHT = 16;
+
 const tab = (title, Icon) => ({
   title,
   tabBarAccessibilityLabel: title,
@@ -40,7 +42,7 @@ function selectFreeName(state) {
 
 export function AddDeviceScreen({ navigation }) {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const camera = useCameraAccess();
   const [scannedCode, setScannedCode] = useState(null);
   const [addDevice, { data: added }] = useAddDeviceMutation();
@@ -77,7 +79,7 @@ export function AddDeviceScreen({ navigation }) {
             tabBarLabelPosition: 'below-icon',
             tabBarLabelStyle: { fontFamily: 'System', fontSize: 12 },
             tabBarStyle: {
-              height: size.bar + space.xs + insets.bottom,
+              height: size.target + TAB_LABEL_HEIGHT * fontScale + insets.bottom,
               paddingHorizontal: Math.max(0, width - size.column) / 2,
             },
           }}

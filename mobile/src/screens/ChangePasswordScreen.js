@@ -1,6 +1,6 @@
 import { changePasswordRequest } from '@smart-cable/contract';
 import { useChangePasswordMutation } from '../api/account';
-import { PASSWORD_RULE, PasswordField, SubmitButton } from '../components/Form';
+import { NewPasswordField, PasswordField, SubmitButton } from '../components/Form';
 import { LeaveGuard } from '../components/LeaveGuard';
 import { NeedsInternet } from '../components/NeedsInternet';
 import { Screen } from '../components/Screen';
@@ -35,14 +35,7 @@ export function ChangePasswordScreen({ navigation }) {
         label="Current password"
         next="newPassword"
       />
-      <PasswordField
-        isNew
-        form={form}
-        name="newPassword"
-        label="New password"
-        hint={PASSWORD_RULE}
-        next="confirmation"
-      />
+      <NewPasswordField form={form} name="newPassword" label="New password" next="confirmation" />
       <PasswordField isNew form={form} name="confirmation" label="Confirm new password" />
       <SubmitButton form={form} label="Save password" />
       <LeaveGuard form={form} saved={isSuccess} onSaved={navigation.goBack} />

@@ -3,6 +3,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
+import { CatchUp } from '../components/CatchUp';
 import { DeviceSummary } from '../components/detail/DeviceSummary';
 import { DeviceWarnings } from '../components/detail/DeviceWarnings';
 import { Readings } from '../components/detail/Readings';
@@ -19,6 +20,8 @@ import { useDeviceStatus, usePolledDevice } from '../hooks/useDevice';
 import { useRelay } from '../hooks/useRelay';
 import { colors, space } from '../utils/theme';
 
+const SHORTCUT_WIDTH = 136;
+
 export function DeviceDetailScreen({ navigation, route }) {
   const { deviceId } = route.params;
   const device = usePolledDevice(deviceId);
@@ -30,13 +33,14 @@ export function DeviceDetailScreen({ navigation, route }) {
 
   return (
     <>
-      <View style={styles.page} aria-hidden={sheetOpen} inert={sheetOpen}>
+      {/* Were it collapsable, a phone would move the page to a new native view with each sheet. */}
+      <View collapsable={false} style={styles.page} aria-hidden={sheetOpen} inert={sheetOpen}>
         <Screen ref={page} title={device.name} actions={<DeviceActions device={device} />}>
           <OfflineBanner />
           <DeviceSummary device={device} status={status} />
           <DeviceWarnings warnings={device.warnings} />
           <RelayCard device={device} status={status} relay={relay} />
-          <EvenRow>
+          <EvenRow cellWidth={SHORTCUT_WIDTH}>
             <Button
               label="Timed cut-off"
               variant="tinted"
@@ -60,6 +64,7 @@ export function DeviceDetailScreen({ navigation, route }) {
           <RecentCommands device={device} link={status.link} />
         </Screen>
       </View>
+      <CatchUp device={device} status={status} />
       {sheetOpen ? (
         <Sheet
           title="Timed cut-off"

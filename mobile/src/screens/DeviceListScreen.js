@@ -1,6 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useCallback, useState } from 'react';
-import { FlatList, RefreshControl, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { useListDevicesQuery } from '../api/devices';
@@ -11,6 +11,7 @@ import { NoDevices } from '../components/list/NoDevices';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { LIST_POLL_MS } from '../config/timing';
 import { usePolling } from '../hooks/usePolling';
+import { useTextWidth } from '../hooks/useTextWidth';
 import { selectDeviceIds, selectListed } from '../store/devices';
 import { colors, column, radius, space } from '../utils/theme';
 
@@ -25,8 +26,7 @@ const keyOf = (deviceId) => deviceId;
 export function DeviceListScreen({ navigation }) {
   const deviceIds = useSelector(selectDeviceIds);
   const listed = useSelector(selectListed);
-  const { width, fontScale } = useWindowDimensions();
-  const roomy = width / fontScale >= ROOMY_WIDTH;
+  const roomy = useTextWidth() >= ROOMY_WIDTH;
 
   const polling = usePolling(LIST_POLL_MS);
   const { error, refetch } = useListDevicesQuery(undefined, {
@@ -55,7 +55,11 @@ export function DeviceListScreen({ navigation }) {
   return (
     <SafeAreaView style={styles.page}>
       <View style={styles.top}>
-        <ListTitle onOpenAccount={() => navigation.navigate('MyAccount')} />
+        <ListTitle
+          refreshing={refreshing}
+          onRefresh={refresh}
+          onOpenAccount={() => navigation.navigate('MyAccount')}
+        />
         {listed ? <OfflineBanner /> : null}
       </View>
       <FlatList

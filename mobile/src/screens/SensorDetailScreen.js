@@ -12,25 +12,35 @@ import { EmptyState } from '../components/States';
 import { Text } from '../components/Text';
 import { useDeviceStatus, usePolledDevice } from '../hooks/useDevice';
 import { useServerNow } from '../hooks/useServerNow';
+import { useTextWidth } from '../hooks/useTextWidth';
 import { describePresence } from '../utils/deviceStatus';
 import { formatFigure, QUANTITIES } from '../utils/quantities';
 import { hasLowBattery, sensorValuesOf } from '../utils/sensor';
 import { colors, space } from '../utils/theme';
 import { formatAgo } from '../utils/time';
 
+// With less room than this, a figure goes beneath its name.
+const ROW_MIN_WIDTH = 310;
+
 function ValueCard({ field, value, atMs, color, nowMs }) {
   const { label, unit } = QUANTITIES[field];
+  const stacked = useTextWidth() < ROW_MIN_WIDTH;
+  const figure = (
+    <Text variant="figure" color={color}>
+      {formatFigure(field, value)}
+      <Text color={colors.muted} style={styles.unit}>{` ${unit || 'index'}`}</Text>
+    </Text>
+  );
+
   return (
     <Card accessible style={styles.card}>
       <IconWell icon={SENSOR_ICONS[field]} color={color} />
       <View style={styles.words}>
         <Text variant="cardTitle">{label}</Text>
+        {stacked ? figure : null}
         <Text variant="meta">Updated {formatAgo(atMs, nowMs)}</Text>
       </View>
-      <Text variant="figure" color={color} maxFontSizeMultiplier={1.4}>
-        {formatFigure(field, value)}
-        <Text color={colors.muted} style={styles.unit}>{` ${unit || 'index'}`}</Text>
-      </Text>
+      {stacked ? null : figure}
     </Card>
   );
 }

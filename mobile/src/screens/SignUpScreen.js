@@ -2,7 +2,7 @@ import { signUpRequest } from '@smart-cable/contract';
 import { useSignUpMutation } from '../api/auth';
 import { AuthScreen } from '../components/AuthScreen';
 import { Button } from '../components/Button';
-import { EmailField, PASSWORD_RULE, PasswordField, SubmitButton } from '../components/Form';
+import { EmailField, NewPasswordField, PasswordField, SubmitButton } from '../components/Form';
 import { LeaveGuard } from '../components/LeaveGuard';
 import { LinkLine } from '../components/LinkLine';
 import { TickField } from '../components/TickField';
@@ -29,14 +29,7 @@ export function SignUpScreen({ navigation, route }) {
   return (
     <AuthScreen title="Sign up">
       <EmailField form={form} next="password" />
-      <PasswordField
-        isNew
-        form={form}
-        name="password"
-        label="Password"
-        hint={PASSWORD_RULE}
-        next="confirmation"
-      />
+      <NewPasswordField form={form} name="password" label="Password" next="confirmation" />
       <PasswordField isNew form={form} name="confirmation" label="Confirm password" />
       <TickField
         form={form}

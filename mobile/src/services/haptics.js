@@ -3,6 +3,7 @@ import {
   ImpactFeedbackStyle,
   notificationAsync,
   NotificationFeedbackType,
+  selectionAsync,
 } from 'expo-haptics';
 
 const { Success, Warning, Error: Failure } = NotificationFeedbackType;
@@ -12,6 +13,8 @@ const FEEL_OF_PHASE = { confirmed: Success, timed_out: Warning, unsure: Warning 
 const ignore = () => {};
 
 export const feelTap = () => impactAsync(ImpactFeedbackStyle.Medium).catch(ignore);
+
+export const feelStep = () => selectionAsync().catch(ignore);
 
 export const feelOutcome = (phase) =>
   notificationAsync(FEEL_OF_PHASE[phase] ?? Failure).catch(ignore);

@@ -5,7 +5,7 @@ import { formatAgo, toMs } from './time';
  * 'offline' is the backend's word. 'unknown' is a device that was online when we last heard, too
  * long ago: the phone may be the one that is out of touch.
  */
-export function presenceOf(device, nowMs) {
+function presenceOf(device, nowMs) {
   if (!device.online) return 'offline';
   return isOnline(toMs(device.lastSeenAt), nowMs) ? 'online' : 'unknown';
 }
@@ -49,7 +49,6 @@ export function deviceStatusOf(device, { nowMs, link }) {
   const presence = presenceOf(device, nowMs);
   const reachable = presence === 'online' && link === 'online';
   const reading = readingStateOf(device, nowMs);
-  const commandStatus = commandStatusOf(device.command, nowMs);
   return {
     link,
     presence,
@@ -57,8 +56,7 @@ export function deviceStatusOf(device, { nowMs, link }) {
     reading,
     live: reachable && reading === 'live',
     accuracy: presence === 'online' ? device.accuracyClass : 'unknown',
-    commandStatus,
-    commandUnderWay: isUnfinished({ status: commandStatus }),
+    commandUnderWay: isUnfinished({ status: commandStatusOf(device.command, nowMs) }),
     ...cutoffOf(device, nowMs),
   };
 }

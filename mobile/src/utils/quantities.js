@@ -1,6 +1,6 @@
 import { hues } from './theme';
 
-export const DASH = '—';
+const DASH = '—';
 
 const quantity = (label, unit, decimals, color) => ({ label, unit, decimals, color });
 

@@ -51,7 +51,7 @@ export const edge = (color) => `${color}54`;
 
 export const tinted = (color) => ({ backgroundColor: tint(color), borderColor: edge(color) });
 
-export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, huge: 48 };
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, huge: 48 };
 
 export const radius = { chip: 8, field: 10, button: 14, card: 20, sheet: 28, round: 999 };
 

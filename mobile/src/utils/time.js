@@ -29,7 +29,7 @@ export function formatAgo(time, nowMs) {
 }
 
 /** "14:35", in the phone's time zone. */
-export const formatClock = (time) => format(time, 'HH:mm');
+const formatClock = (time) => format(time, 'HH:mm');
 
 /** "14:35" today, else with its day: "14:35 tomorrow", "14:35 on 3 Jan". */
 export function formatMoment(time, nowMs) {

@@ -3,7 +3,7 @@ import { useResetPasswordMutation } from '../../api/account';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { useToast } from '../../hooks/useToast';
 import { AuthScreen } from '../AuthScreen';
-import { PASSWORD_RULE, PasswordField, SubmitButton, TextField } from '../Form';
+import { NewPasswordField, SubmitButton, TextField } from '../Form';
 import { LeaveGuard } from '../LeaveGuard';
 import { LinkLine } from '../LinkLine';
 import { ResendButton } from './ResendButton';
@@ -41,13 +41,7 @@ export function NewPasswordStep({ sent, footer, onSent, onWrongAddress, onDone }
         inputMode="numeric"
         autoComplete="one-time-code"
       />
-      <PasswordField
-        isNew
-        form={form}
-        name="newPassword"
-        label="New password"
-        hint={PASSWORD_RULE}
-      />
+      <NewPasswordField form={form} name="newPassword" label="New password" />
       <SubmitButton form={form} label="Set new password" />
       <ResendButton
         sent={sent}

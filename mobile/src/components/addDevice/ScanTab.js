@@ -1,18 +1,16 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { Platform } from 'react-native';
-import { useSelector } from 'react-redux';
-import { selectForeground } from '../../store/connectivity';
+import { useInView } from '../../hooks/usePolling';
 import { LoadingState } from '../States';
 import { Scanner } from './Scanner';
 
 /** Asks for the camera each time it is chosen, and runs it only while it is in view. */
 export function ScanTab({ camera: { granted, ask }, onCode, onRefused }) {
-  const focused = useIsFocused();
-  const foreground = useSelector(selectForeground);
+  const inView = useInView();
   const [starting, setStarting] = useState(false);
 
-  // Not tied to `foreground`: Android's own prompt sends the app to the background and back.
+  // Not tied to `inView`: Android's own prompt sends the app to the background and back.
   useFocusEffect(
     useCallback(() => {
       if (!granted) ask().then((allowed) => allowed || onRefused());
@@ -21,7 +19,7 @@ export function ScanTab({ camera: { granted, ask }, onCode, onRefused }) {
 
   // On the web, expo-camera never stops a camera that is unmounted while it is still starting.
   const mustStay = Platform.OS === 'web' && starting;
-  if (!(focused && foreground) && !mustStay) return null;
+  if (!inView && !mustStay) return null;
   if (!granted) return <LoadingState label="Asking for the camera" />;
   return <Scanner onCode={onCode} onStarting={setStarting} />;
 }

@@ -1,4 +1,5 @@
 import { Platform, StyleSheet, View } from 'react-native';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { hasData } from '../../utils/graph';
 import { NO_DATA, sentenceFor, wordsFor } from '../../utils/graphWords';
 import { formatFigure, QUANTITIES } from '../../utils/quantities';
@@ -7,16 +8,22 @@ import { Text } from '../Text';
 
 const UNBREAKABLE_DASH = '\u2060–\u2060';
 
+// With less room than this, an hour or a day has a line to itself, above its figures.
+const ROW_MIN_WIDTH = 310;
+
+const ROW_CELLS = { span: { flex: 1 }, figure: { width: '21%' } };
+const STACKED_CELLS = { span: { width: '100%' }, figure: { flex: 1 } };
+
 const BAR_COLUMNS = { value: 'Energy' };
 const LINE_COLUMNS = { min: 'Lowest', value: 'Average', max: 'Highest' };
 
-function SlotRow({ graph, slot, columns }) {
+function SlotRow({ graph, slot, columns, cells }) {
   const { field } = graph;
   // A phone's screen reader knows no columns, so there a row is read as one sentence.
   const spoken = Platform.OS === 'web' ? null : sentenceFor(graph, slot);
   return (
     <View role="row" accessible aria-label={spoken} style={[styles.row, styles.ruled]}>
-      <Text role="rowheader" variant="meta" color={colors.text} style={styles.span}>
+      <Text role="rowheader" variant="meta" color={colors.text} style={cells.span}>
         {wordsFor(graph, slot).span.replace('–', UNBREAKABLE_DASH)}
       </Text>
       {hasData(slot) ? (
@@ -26,7 +33,7 @@ function SlotRow({ graph, slot, columns }) {
             role="cell"
             variant={key === 'value' ? 'strong' : 'body'}
             color={key === 'value' ? QUANTITIES[field].color : colors.muted}
-            style={styles.figure}
+            style={[styles.figure, cells.figure]}
           >
             {formatFigure(field, slot[key])}
           </Text>
@@ -43,21 +50,27 @@ function SlotRow({ graph, slot, columns }) {
 /** The chart's figures, newest first. */
 export function GraphTable({ graph }) {
   const columns = graph.bars ? BAR_COLUMNS : LINE_COLUMNS;
+  const cells = useTextWidth() < ROW_MIN_WIDTH ? STACKED_CELLS : ROW_CELLS;
   const { label } = QUANTITIES[graph.field];
   return (
     <View role="table" aria-label={`${label} by ${graph.unit}`} style={styles.table}>
       <View role="row" style={styles.row}>
-        <Text role="columnheader" variant="meta" style={styles.span}>
+        <Text role="columnheader" variant="meta" style={cells.span}>
           {graph.unit === 'hour' ? 'Hour' : 'Day'}
         </Text>
         {Object.values(columns).map((heading) => (
-          <Text key={heading} role="columnheader" variant="meta" style={styles.figure}>
+          <Text
+            key={heading}
+            role="columnheader"
+            variant="meta"
+            style={[styles.figure, cells.figure]}
+          >
             {heading}
           </Text>
         ))}
       </View>
       {[...graph.slots].reverse().map((slot) => (
-        <SlotRow key={slot.start} {...{ graph, slot, columns }} />
+        <SlotRow key={slot.start} {...{ graph, slot, columns, cells }} />
       ))}
     </View>
   );
@@ -65,9 +78,14 @@ export function GraphTable({ graph }) {
 
 const styles = StyleSheet.create({
   table: { marginTop: space.lg },
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    paddingVertical: space.sm,
+  },
   ruled: { borderTopWidth: 1, borderTopColor: colors.border },
-  span: { flex: 1 },
-  figure: { width: '21%', textAlign: 'right', ...tabularDigits },
+  figure: { textAlign: 'right', ...tabularDigits },
   gap: { textAlign: 'right' },
 });

@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { GRAPH_FIELDS, PERIOD_NAMES } from '../../utils/graph';
 import { QUANTITIES } from '../../utils/quantities';
 import { colors, radius, size, space } from '../../utils/theme';
 import { Chip, ChipGroup } from '../Chip';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+
+const THREE_CHIPS_WIDTH = 310;
 
 export function PeriodPicker({ period, onChange }) {
   return (
@@ -28,6 +31,8 @@ export function PeriodPicker({ period, onChange }) {
 }
 
 export function MetricPicker({ metric, onChange }) {
+  // A fixed number to a row, so that a label turning bold moves no other chip.
+  const minWidth = useTextWidth() < THREE_CHIPS_WIDTH ? '45%' : '30%';
   return (
     <ChipGroup label="Metric">
       {Object.entries(GRAPH_FIELDS).map(([choice, field]) => (
@@ -36,7 +41,7 @@ export function MetricPicker({ metric, onChange }) {
           label={QUANTITIES[field].label}
           color={QUANTITIES[field].color}
           selected={choice === metric}
-          style={styles.metric}
+          style={[styles.metric, { minWidth }]}
           onPress={() => onChange(choice)}
         />
       ))}
@@ -60,7 +65,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.field,
   },
-  // Three to a row, so that a label turning bold moves no other chip.
-  metric: { minWidth: '30%', flexGrow: 1, paddingHorizontal: space.xs },
+  metric: { flexGrow: 1, paddingHorizontal: space.xs },
   chosen: { backgroundColor: colors.accent },
 });

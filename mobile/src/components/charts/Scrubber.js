@@ -1,7 +1,7 @@
-import * as Haptics from 'expo-haptics';
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { feelStep } from '../../services/haptics';
 import { Cursor } from './Cursor';
 
 // A scroll view takes a touch once it has moved 8 (Android) or 10 (iOS) up or down. A scrub starts
@@ -39,7 +39,7 @@ export function Scrubber({ graph, layout, children }) {
   const { slotAt } = layout;
 
   useEffect(() => {
-    if (chosenStart) Haptics.selectionAsync();
+    if (chosenStart) feelStep();
   }, [chosenStart]);
 
   const gesture = useMemo(() => {

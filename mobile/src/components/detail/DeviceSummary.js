@@ -1,4 +1,4 @@
-import { countCharacters, MESSAGES } from '@smart-cable/contract';
+import { MESSAGES } from '@smart-cable/contract';
 import { StyleSheet, View } from 'react-native';
 import { useClockText } from '../../hooks/useClockText';
 import { describePresence } from '../../utils/deviceStatus';
@@ -6,9 +6,6 @@ import { colors, space, tabularDigits } from '../../utils/theme';
 import { formatAgo } from '../../utils/time';
 import { StatusPill } from '../StatusPill';
 import { Text } from '../Text';
-
-// The header bar of a small phone cuts off a name that is longer.
-const BAR_NAME_LENGTH = 22;
 
 const ACCURACY = {
   good: { label: 'Accuracy good', color: colors.good },
@@ -38,9 +35,6 @@ export function DeviceSummary({ device, status }) {
 
   return (
     <View style={styles.summary}>
-      {countCharacters(device.name) > BAR_NAME_LENGTH ? (
-        <Text variant="cardTitle">{device.name}</Text>
-      ) : null}
       {device.description ? <Text color={colors.muted}>{device.description}</Text> : null}
       <View style={styles.pills}>
         <StatusPill label={presence} color={reachable ? colors.good : colors.muted} />

@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useClockText } from '../../hooks/useClockText';
 import { readingStateOf } from '../../utils/deviceStatus';
-import { formatQuantity, QUANTITIES } from '../../utils/quantities';
+import { formatFigure, formatQuantity, QUANTITIES } from '../../utils/quantities';
 import { colors, size, space } from '../../utils/theme';
 import { formatAge, toMs } from '../../utils/time';
 import { Card } from '../Card';
@@ -14,8 +14,9 @@ const FIELDS = ['activePowerW', 'voltageV', 'currentA', 'powerFactor', 'frequenc
 const LOAD_FIELDS = ['activePowerW', 'currentA', 'powerFactor'];
 // The figure is the counter's reading, not what was used in some period.
 const RENAMED = { energyKWh: { label: 'Meter' } };
-// At normal text size. It holds "128.402 kWh"; a longer figure puts its unit on a second line.
+// At normal text size. It holds "128.402 kWh", and in smaller type "1284.025 kWh".
 const TILE_MIN_WIDTH = 108;
+const FULL_SIZE_FIGURE_LENGTH = 7;
 const LIVE_LABEL = 'Live readings';
 
 function labelOf({ latest }, current, nowMs) {
@@ -27,6 +28,7 @@ function labelOf({ latest }, current, nowMs) {
 function Tile({ field, value, live, style }) {
   const { label, color } = { ...QUANTITIES[field], ...RENAMED[field] };
   const measured = Number.isFinite(value);
+  const long = formatFigure(field, value).length > FULL_SIZE_FIGURE_LENGTH;
   return (
     <View
       accessible
@@ -38,7 +40,7 @@ function Tile({ field, value, live, style }) {
         field={field}
         value={value}
         color={live ? color : colors.muted}
-        style={styles.centred}
+        style={[styles.centred, styles.figure, long && styles.long]}
       />
       <Text variant="caps" style={[styles.centred, styles.caption]}>
         {label}
@@ -82,5 +84,7 @@ const styles = StyleSheet.create({
   tile: { gap: space.xs, paddingVertical: 10, paddingHorizontal: 2, justifyContent: 'center' },
   ruled: { borderLeftWidth: 1, borderLeftColor: colors.border },
   centred: { textAlign: 'center' },
+  figure: { lineHeight: 22 },
+  long: { fontSize: 15 },
   caption: { fontWeight: '600', letterSpacing: 0.4 },
 });

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDevice, useDeviceStatus } from '../../hooks/useDevice';
 import { colors, space } from '../../utils/theme';
 import { Card } from '../Card';
+import { CatchUp } from '../CatchUp';
 import { IconWell } from '../IconWell';
 import { StatusPill } from '../StatusPill';
 import { Text } from '../Text';
@@ -49,6 +50,7 @@ function Row({ device, roomy, onOpen }) {
           {warning}
         </Text>
       ))}
+      <CatchUp device={device} status={status} />
     </Card>
   );
 }

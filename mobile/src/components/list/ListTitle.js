@@ -1,5 +1,6 @@
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import User from 'lucide-react-native/icons/user';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectNowMs } from '../../store/clock';
 import { selectLink } from '../../store/connectivity';
@@ -15,7 +16,7 @@ const selectSummary = (state) =>
     link: selectLink(state),
   });
 
-export function ListTitle({ onOpenAccount }) {
+export function ListTitle({ refreshing, onRefresh, onOpenAccount }) {
   const summary = useSelector(selectSummary);
   return (
     <View style={styles.row}>
@@ -29,13 +30,24 @@ export function ListTitle({ onOpenAccount }) {
           </Text>
         ) : null}
       </View>
-      <IconButton label="My account" icon={User} style={styles.account} onPress={onOpenAccount} />
+      {/* A browser has no pull to refresh. */}
+      {Platform.OS === 'web' && (
+        <IconButton
+          label="Refresh"
+          icon={RefreshCw}
+          iconSize={20}
+          busy={refreshing}
+          style={styles.action}
+          onPress={onRefresh}
+        />
+      )}
+      <IconButton label="My account" icon={User} style={styles.action} onPress={onOpenAccount} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, minHeight: 48 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 48 },
   words: { flex: 1, gap: 2 },
-  account: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.button },
+  action: { borderWidth: 1, borderColor: colors.border, borderRadius: radius.button },
 });

@@ -3,9 +3,10 @@ import { shallowEqual, useSelector } from 'react-redux';
 import { useClockText } from '../../hooks/useClockText';
 import { selectNowMs } from '../../store/clock';
 import { progressOfCommand } from '../../utils/commandProgress';
-import { explanationOf, headlineOf, timingOf, titleOf } from '../../utils/commandWords';
+import { explanationOf, headlineOf, timingOf } from '../../utils/commandWords';
 import { colors, space } from '../../utils/theme';
 import { Text } from '../Text';
+import { CommandHeading } from './CommandHeading';
 import { Step } from './Step';
 
 export function CommandRow({ command, link, ruled }) {
@@ -23,10 +24,9 @@ export function CommandRow({ command, link, ruled }) {
       aria-label={[headlineOf(progress), timing, reason].filter(Boolean).join(', ')}
       style={[styles.row, ruled && styles.ruled]}
     >
-      <View style={styles.heading}>
-        <Text variant="strong">{titleOf(progress)}</Text>
+      <CommandHeading progress={progress}>
         <Step phase={progress.phase} />
-      </View>
+      </CommandHeading>
       <Text variant="meta">{reason ? `${timing} · ${reason}` : timing}</Text>
     </View>
   );
@@ -35,11 +35,4 @@ export function CommandRow({ command, link, ruled }) {
 const styles = StyleSheet.create({
   row: { gap: 2, paddingVertical: space.md },
   ruled: { borderTopWidth: 1, borderTopColor: colors.border },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-  },
 });

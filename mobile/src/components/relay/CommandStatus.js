@@ -3,10 +3,11 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { StyleSheet, View } from 'react-native';
 import { useClockText } from '../../hooks/useClockText';
 import { isUnderWay } from '../../utils/commandProgress';
-import { explanationOf, timingOf, titleOf } from '../../utils/commandWords';
+import { explanationOf, timingOf } from '../../utils/commandWords';
 import { colors, space, tabularDigits } from '../../utils/theme';
 import { Button } from '../Button';
 import { Text } from '../Text';
+import { CommandHeading } from './CommandHeading';
 import { Trail } from './Trail';
 
 // Most commands end sooner, and a line that came and went would make the screen jump.
@@ -28,10 +29,9 @@ export function CommandStatus({ relay: { progress, busy, offersRetry, send } }) 
 
   return (
     <View style={styles.status}>
-      <View style={styles.heading}>
-        <Text variant="strong">{titleOf(progress)}</Text>
+      <CommandHeading progress={progress}>
         <Text variant="meta">{busy ? 'One command at a time' : timing}</Text>
-      </View>
+      </CommandHeading>
       <Trail progress={progress} />
       {note ? (
         <Text color={colors.muted} style={tabularDigits}>
@@ -52,11 +52,4 @@ export function CommandStatus({ relay: { progress, busy, offersRetry, send } }) 
 
 const styles = StyleSheet.create({
   status: { gap: 10, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
-  heading: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: space.md,
-  },
 });

@@ -2,12 +2,13 @@ import { Children } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../utils/theme';
 
-const CELL_MIN_WIDTH = 120;
-
-/** Controls of equal width side by side, or one above the other when large text needs the room. */
-export function EvenRow({ children }) {
+/**
+ * Controls of equal width side by side, or one above the other when large text needs the room.
+ * `cellWidth` is what the widest one needs at normal text size.
+ */
+export function EvenRow({ cellWidth = 120, children }) {
   const { fontScale } = useWindowDimensions();
-  const cell = { flexGrow: 1, flexBasis: CELL_MIN_WIDTH * Math.max(fontScale, 1) };
+  const cell = { flexGrow: 1, flexBasis: cellWidth * Math.max(fontScale, 1) };
   return (
     <View style={styles.row}>
       {Children.map(children, (control) => (

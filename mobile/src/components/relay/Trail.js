@@ -1,4 +1,5 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useTextWidth } from '../../hooks/useTextWidth';
 import { PHASE_WORDS } from '../../utils/commandWords';
 import { colors, edge, space } from '../../utils/theme';
 import { Step } from './Step';
@@ -20,7 +21,7 @@ const Line = ({ passed }) => (
 
 /** Pending, Sent, Confirmed. Steps that have passed stay on show, so none needs a faked delay. */
 export function Trail({ progress }) {
-  const { width, fontScale } = useWindowDimensions();
+  const stacked = useTextWidth() < ROW_MIN_WIDTH;
   if (NEVER_ACCEPTED.includes(progress.phase)) return <Step phase={progress.phase} />;
 
   const phases = phasesOf(progress);
@@ -30,7 +31,7 @@ export function Trail({ progress }) {
     <Step key={index} phase={phase} passed={phases.slice(index + 1).some(Boolean)} />
   ));
 
-  if (width / fontScale < ROW_MIN_WIDTH) {
+  if (stacked) {
     return (
       <View {...spoken} style={styles.stack}>
         {[first, second, third]}

@@ -24,6 +24,5 @@ const open = async (url) => void state.openedPages.push(url);
 export const webBrowser = { openBrowserAsync: open };
 
 export const linking = {
-  openURL: open,
   openSettings: async () => void (state.openedSettings += 1),
 };
