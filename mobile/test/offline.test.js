@@ -24,6 +24,7 @@ test('without a network the values stay, dimmed, and come alive when it returns'
   phone.setNetwork(false);
   await screen.findByText(NO_INTERNET);
   expect(screen.getByText('1240 W')).toHaveStyle({ color: colors.muted });
+  expect(await findCard('Heater')).toHaveTextContent(/^Heater1240 WLast seen /);
 
   phone.setNetwork(true);
   await screen.findByText(LIVE);

@@ -47,7 +47,8 @@ function ValueCard({ field, value, atMs, color, nowMs }) {
 
 export function SensorDetailScreen({ route }) {
   const device = usePolledDevice(route.params.deviceId);
-  const { reachable, presence } = useDeviceStatus(device);
+  const status = useDeviceStatus(device);
+  const { reachable, presence } = status;
   const nowMs = useServerNow();
   const sensor = device.sensor?.accepted ? device.sensor : null;
   const values = sensor ? sensorValuesOf(sensor, { nowMs, reachable }) : [];
@@ -58,7 +59,9 @@ export function SensorDetailScreen({ route }) {
       <OfflineBanner />
       <View>
         <Text variant="cardTitle">{device.name}</Text>
-        {presence !== 'online' && <Text variant="meta">{describePresence(device, nowMs)}</Text>}
+        {presence !== 'online' && (
+          <Text variant="meta">{describePresence(device, status, nowMs)}</Text>
+        )}
       </View>
       {sensor && hasLowBattery(sensor) && (
         <Banner

@@ -10,14 +10,12 @@ function presenceOf(device, nowMs) {
   return isOnline(toMs(device.lastSeenAt), nowMs) ? 'online' : 'unknown';
 }
 
-export function describePresence(device, nowMs) {
-  if (!device.lastSeenAt) return 'Offline, never seen';
-  const ago = formatAgo(device.lastSeenAt, nowMs);
-  return {
-    online: `Online · ${ago}`,
-    offline: `Offline, last seen ${ago}`,
-    unknown: `Last seen ${ago}`,
-  }[presenceOf(device, nowMs)];
+/** A phone that is out of touch cannot vouch for a device, however lately it was online. */
+export function describePresence({ lastSeenAt }, { reachable, presence }, nowMs) {
+  if (!lastSeenAt) return 'Offline, never seen';
+  const ago = formatAgo(lastSeenAt, nowMs);
+  if (reachable) return `Online · ${ago}`;
+  return presence === 'offline' ? `Offline, last seen ${ago}` : `Last seen ${ago}`;
 }
 
 /** 'live', 'old', 'none', or 'superseded' for a reading from before the relay last changed. */

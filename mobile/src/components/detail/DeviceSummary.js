@@ -13,13 +13,6 @@ const ACCURACY = {
   unknown: { label: 'Accuracy unknown', color: colors.muted },
 };
 
-function presenceWordsOf(device, { reachable, presence }, nowMs) {
-  if (reachable) return 'Online';
-  // A phone that is out of touch cannot vouch for a device, however lately it was online.
-  if (presence === 'online') return `Last seen ${formatAgo(device.lastSeenAt, nowMs)}`;
-  return describePresence(device, nowMs);
-}
-
 function Age({ time }) {
   return (
     <Text variant="meta" style={tabularDigits}>
@@ -31,7 +24,9 @@ function Age({ time }) {
 /** The description, whether the device is online, and how far its readings can be trusted. */
 export function DeviceSummary({ device, status }) {
   const { reachable, accuracy } = status;
-  const presence = useClockText((nowMs) => presenceWordsOf(device, status, nowMs));
+  const presence = useClockText((nowMs) =>
+    reachable ? 'Online' : describePresence(device, status, nowMs),
+  );
 
   return (
     <View style={styles.summary}>

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { selectNowMs } from '../../store/clock';
+import { useClockText } from '../../hooks/useClockText';
 import { describePresence } from '../../utils/deviceStatus';
 import { colors, tabularDigits } from '../../utils/theme';
 import { formatAge, toMs } from '../../utils/time';
@@ -14,12 +13,11 @@ function dotColorOf({ reachable, presence }) {
 
 /** The only part of a card that changes with each second. */
 export function PresenceLine({ device, status }) {
-  const words = useSelector((state) => {
-    const nowMs = selectNowMs(state);
-    return status.presence === 'online' && status.reading === 'old'
+  const words = useClockText((nowMs) =>
+    status.reachable && status.reading === 'old'
       ? `Online · reading ${formatAge(nowMs - toMs(device.latest.at))} old`
-      : describePresence(device, nowMs);
-  });
+      : describePresence(device, status, nowMs),
+  );
 
   return (
     <View style={styles.line}>
