@@ -43,6 +43,12 @@ test('the header and six tiles show what the cable reports, and follow it', asyn
   await seeText('Readings may be inaccurate');
 });
 
+test('a cable that has never connected says what to do about it', async () => {
+  await openHeater(backend, { simulated: false });
+  await seeText('Offline, never seen');
+  await seeText(/^This cable has not connected yet\. Plug it in/);
+});
+
 test('acceptance check 8: a device last seen 3 minutes ago is Offline and its toggle is disabled', async () => {
   await openHeater(backend, {
     async before({ device }) {

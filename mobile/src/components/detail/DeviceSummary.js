@@ -4,8 +4,12 @@ import { useClockText } from '../../hooks/useClockText';
 import { describePresence } from '../../utils/deviceStatus';
 import { colors, space, tabularDigits } from '../../utils/theme';
 import { formatAgo } from '../../utils/time';
+import { Banner } from '../Banner';
 import { StatusPill } from '../StatusPill';
 import { Text } from '../Text';
+
+const NEVER_SEEN =
+  'This cable has not connected yet. Plug it in, and check that it is set up for your Wi-Fi and this server.';
 
 const ACCURACY = {
   good: { label: 'Accuracy good', color: colors.good },
@@ -40,6 +44,7 @@ export function DeviceSummary({ device, status }) {
         {/* Beside the long badge the age would wrap and unwrap the row as it counts. */}
         {reachable && accuracy !== 'degraded' ? <Age time={device.lastSeenAt} /> : null}
       </View>
+      {device.lastSeenAt ? null : <Banner message={NEVER_SEEN} />}
     </View>
   );
 }
