@@ -26,6 +26,8 @@ const forbid = (folder, names, extra = []) => ({
 const outside = (layer) => LAYERS.filter((other) => other !== layer);
 const backendLayer = (name, above, extra) =>
   forbid(`backend/${name}`, [...outside('backend'), ...above], extra);
+const appLayer = (name, above) => forbid(`mobile/src/${name}`, [...outside('mobile'), ...above]);
+const VIEWS = ['navigation', 'screens', 'components'];
 
 export default defineConfig([
   globalIgnores(['web', '.cache', '**/.expo', 'coverage']),
@@ -49,6 +51,11 @@ export default defineConfig([
   forbid('contract', LAYERS),
   forbid('simulator', outside('simulator')),
   forbid('mobile', outside('mobile')),
+  appLayer('screens', ['navigation']),
+  appLayer('components', ['navigation', 'screens']),
+  appLayer('hooks', VIEWS),
+  appLayer('{store,api}', [...VIEWS, 'hooks']),
+  appLayer('{services,utils,config}', [...VIEWS, 'hooks', 'store', 'api']),
   forbid('cli', ['mobile', 'testing', 'e2e', 'bench']),
   forbid('backend', outside('backend')),
   backendLayer('routes', ['models', 'mqtt', 'store']),

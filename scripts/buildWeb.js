@@ -45,9 +45,10 @@ try {
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
   );
-  // The QR decoder would otherwise be fetched from a CDN.
+  // The QR decoder would otherwise be fetched from a CDN. It must be the copy that its loader uses.
+  const fromLoader = createRequire(fromMobile.resolve('barcode-detector'));
   await copyFile(
-    fromMobile.resolve('zxing-wasm/reader/zxing_reader.wasm'),
+    fromLoader.resolve('zxing-wasm/reader/zxing_reader.wasm'),
     join(stagingDir, 'zxing_reader.wasm'),
   );
   const files = await readdir(stagingDir, { recursive: true });

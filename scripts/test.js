@@ -38,7 +38,12 @@ const SUITES = {
       availableParallelism(),
     ),
   app: () => ['npm', ['test', '--workspace', 'mobile']],
-  browser: () => nodeTests(testsIn('e2e').filter((file) => !isPackaging(file))),
+  // A browser and its backend keep two cores busy.
+  browser: () =>
+    nodeTests(
+      testsIn('e2e').filter((file) => !isPackaging(file)),
+      Math.ceil(availableParallelism() / 2),
+    ),
   system: () => nodeTests(testsIn('e2e/system')),
   package: () => nodeTests(testsIn('e2e').filter(isPackaging)),
 };
