@@ -2,11 +2,14 @@ import { Aedes } from 'aedes';
 import { LIMITS, SECOND_MS } from '#contract';
 import { createAllowances } from './allowance.js';
 import { gateSocket } from './packetGate.js';
+import { createSweeps } from './sweeps.js';
 
 const LOGIN_WITHIN_MS = 10 * SECOND_MS;
 const STALLED_AFTER_MS = 15 * SECOND_MS;
 // Firmware makes two or three. Each is kept in memory, so a cable may not go on adding them.
 const SUBSCRIPTIONS_MAX = 32;
+// A cable that was given an order is read at once for this long, as someone waits for its answer.
+const ANSWER_AWAITED_MS = 2 * SECOND_MS;
 const CONNACK = { unavailable: 3, badLogin: 4 };
 
 const ignore = () => {};
@@ -30,10 +33,14 @@ class SwitchboardBroker extends Aedes {
   }
 }
 
+const isRoutine = ({ link, orderedAt }) =>
+  Boolean(link) && performance.now() - orderedAt > ANSWER_AWAITED_MS;
+
 function wireTo(client) {
   return {
     write(topic, payload) {
       if (client.closed || !client.conn.writable) return false;
+      client.orderedAt = performance.now();
       client.publish({ topic, payload, qos: 0, retain: false }, ignore);
       return true;
     },
@@ -59,6 +66,7 @@ export async function startBroker({
   counters,
 }) {
   const allowanceFor = createAllowances(config);
+  const putOff = createSweeps();
 
   const broker = new SwitchboardBroker({
     connectTimeout: LOGIN_WITHIN_MS,
@@ -127,8 +135,12 @@ export async function startBroker({
   return {
     /** `tcpSocket` is the one beneath, where `socket` is TLS. */
     accept(socket, tcpSocket = socket) {
-      gateSocket(socket, { admit: (packetBytes) => admit(client, packetBytes), whenRoom });
-      const client = Object.assign(broker.handle(socket), { tcpSocket });
+      gateSocket(socket, {
+        admit: (packetBytes) => admit(client, packetBytes),
+        whenRoom,
+        putOff: (read) => isRoutine(client) && putOff(read),
+      });
+      const client = Object.assign(broker.handle(socket), { tcpSocket, orderedAt: -Infinity });
     },
 
     close: () => new Promise((resolve) => broker.close(resolve)),

@@ -27,27 +27,31 @@ function createHeaderScanner(onHeader) {
  * Stands between a socket and the broker, which would buffer a packet of any size and cannot
  * stop reading. `admit(packetBytes)` is asked as each packet begins; false closes the socket.
  * While `whenRoom()` gives a promise nothing is read, so TCP slows the sender down.
+ * `putOff(read)` returns true if it will call `read` a moment later instead.
  */
-export function gateSocket(socket, { admit, whenRoom }) {
+export function gateSocket(socket, { admit, whenRoom, putOff }) {
   const scan = createHeaderScanner(admit);
   const read = socket.read.bind(socket);
   let waiting = false;
+  let hasWaited = false;
 
   function readAgain() {
     waiting = false;
+    hasWaited = true;
     socket.emit('readable');
   }
 
-  socket.read = (size) => {
-    // The stream calls read(0) itself, to fill its own bounded buffer.
-    if (size === 0) return read(0);
-    if (waiting || socket.destroyed) return null;
+  function mustWait() {
     const room = whenRoom();
-    if (room) {
-      waiting = true;
-      room.then(readAgain, readAgain);
-      return null;
-    }
+    room?.then(readAgain, readAgain);
+    return Boolean(room) || (!hasWaited && putOff(readAgain));
+  }
+
+  socket.read = (size) => {
+    // Reading nothing is how the stream is told to fill its own bounded buffer.
+    if (size === 0 || socket.readableLength === 0) return read(size);
+    if (socket.destroyed || (waiting ||= mustWait())) return null;
+    hasWaited = false;
     const chunk = read(size);
     if (chunk === null || scan(chunk)) return chunk;
     socket.destroy();

@@ -84,6 +84,8 @@ function openFile(dataDir) {
     if (!checkIntegrity(database, sizeBytes)) throw damaged(file, 'its check failed');
     database.pragma('journal_mode = WAL');
     database.pragma('synchronous = FULL');
+    // The same state pages are written over and over, so rarer checkpoints copy far less.
+    database.pragma('wal_autocheckpoint = 4000');
     // Overwrites deleted rows where that costs no extra write.
     database.pragma('secure_delete = FAST');
     return database;

@@ -4,6 +4,7 @@ import { createLog } from '../../backend/log.js';
 import { addressesOf } from '../addresses.js';
 import { isDemoFolder } from '../demo/folder.js';
 import { openCertificate } from '../serve/certificate.js';
+import { restrainHeap } from '../serve/heap.js';
 import { planListening } from '../serve/listening.js';
 import { summarise } from '../serve/summary.js';
 import { runUntilStopped } from '../stopping.js';
@@ -21,6 +22,7 @@ function renewCertificate(tls, log) {
 }
 
 export async function run({ json, ...settings }, { stopping }) {
+  restrainHeap();
   const listening = planListening(settings);
   if (isDemoFolder(settings.dataDir)) {
     const folder = resolve(settings.dataDir);

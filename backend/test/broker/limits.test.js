@@ -93,7 +93,11 @@ test('the gate finds every packet, however the stream is cut into chunks', () =>
       const bytes = Buffer.concat(packets);
       const socket = new PassThrough();
       const found = [];
-      gateSocket(socket, { admit: (size) => found.push(size), whenRoom: () => null });
+      gateSocket(socket, {
+        admit: (size) => found.push(size),
+        whenRoom: () => null,
+        putOff: () => false,
+      });
       for (let from = 0; from < bytes.length; from += chunkBytes) {
         socket.push(bytes.subarray(from, from + chunkBytes));
         socket.read();
@@ -111,7 +115,7 @@ test('the gate reads nothing while the queue is full, and goes on when it has ro
   const socket = new PassThrough();
   let makeRoom;
   let room = new Promise((resolve) => (makeRoom = resolve));
-  gateSocket(socket, { admit: () => true, whenRoom: () => room });
+  gateSocket(socket, { admit: () => true, whenRoom: () => room, putOff: () => false });
   socket.push(Buffer.from([0xc0, 0]));
   await once(socket, 'readable');
   assert.equal(socket.read(), null);
