@@ -15,6 +15,9 @@ const readableText = (missing, maxLength) =>
     .refine((text) => !CONTROL_CHARACTER.test(text), 'Remove the control characters')
     .refine((text) => countCharacters(text) <= maxLength, `Use at most ${maxLength} characters`);
 
+/** An object shape in which every one of `names` has the same schema. */
+export const fieldsOf = (names, schema) => Object.fromEntries(names.map((name) => [name, schema]));
+
 export const countCharacters = countGraphemes;
 
 export const emailField = z

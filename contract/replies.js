@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { fieldsOf } from './fields.js';
 import {
   ACCURACY_CLASSES,
   COMMAND_STATUSES,
@@ -10,7 +11,6 @@ import {
 
 const time = z.iso.datetime();
 const measured = z.number().nullable();
-const fieldsOf = (names, schema) => Object.fromEntries(names.map((name) => [name, schema]));
 
 export const userSchema = z.object({ id: z.string(), email: z.string(), createdAt: time });
 

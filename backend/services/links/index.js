@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS, SECOND_MS } from '#contract';
+import { SECOND_MS } from '#contract';
 import { findCables, listSecretsReplacedSince } from '../../models/cables.js';
+import { CLOCK_SLACK_MS } from '../../time.js';
 import { createLink } from './link.js';
 
 const SECRETS_CHECKED_EVERY_MS = 2 * SECOND_MS;
-// The command line that replaces a secret has its own clock, perhaps on another machine.
-const CLOCK_SLACK_MS = MINUTE_MS;
 
 /** The cables that are connected to this process, by id. */
 export function createLinkTable() {
@@ -79,6 +78,7 @@ export function createLinks({ table: { links }, store, recorder, relay, clock, l
       const now = clock.now();
       for (const link of links.values()) link.runDue(now);
       if (now - secretsCheckedAt < SECRETS_CHECKED_EVERY_MS) return;
+      // The command line that replaces a secret has its own clock, perhaps on another machine.
       bringUpToDate(await listSecretsReplacedSince(store.db, secretsCheckedAt - CLOCK_SLACK_MS));
       secretsCheckedAt = now;
     },

@@ -1,12 +1,9 @@
-import { MINUTE_MS } from '#contract';
 import { createStateWriter, loadStates, lockStateVersions } from '../../models/deviceStates.js';
 import { createHistoryWriter } from '../../models/history.js';
 import { createReadingWriter, readingRow } from '../../models/readings.js';
 import { advanceHistory } from '../../rules/history.js';
 import { applyReport, parseLive } from '../../rules/live.js';
-
-// Processes' clocks differ a little. Further ahead, a time was stored by a clock since put back.
-const CLOCK_SLACK_MS = MINUTE_MS;
+import { CLOCK_SLACK_MS } from '../../time.js';
 
 /**
  * Writes one batch in one transaction. Device states stay in memory between batches, and each
@@ -61,6 +58,7 @@ export function createBatchWriter({ store, clock, counters }) {
     await refresh(trx, versions);
 
     const written = { states: [], readings: [], history: [], impossible: 0 };
+    // A time further ahead than this was stored by a clock that has since been put back.
     const latestPossible = clock.now() + CLOCK_SLACK_MS;
     for (const { deviceKey } of versions) {
       const state = states.get(deviceKey);
